@@ -3,3 +3,6 @@ export const LANGUAGE_NAMES = { en: 'English', es: 'Español', fr: 'Français', 
 export type Language = keyof typeof LANGUAGE_NAMES;
 
 export const LANGUAGES = Object.keys(LANGUAGE_NAMES) as Language[];
+
+/** The other languages have their own custom for accents in a grid. */
+export const keepsAccentsByDefault = (language: Language): boolean => language === 'en';

@@ -1,0 +1,23 @@
+import type { Painter } from '@puzzle-book/engine/export/painter';
+import type { Page } from '@puzzle-book/engine/page/model';
+import { Canvas, createPicture, Picture } from '@shopify/react-native-skia';
+import { useMemo } from 'react';
+
+export interface PageCanvasProps {
+  page: Page;
+  painter: Painter;
+  width: number;
+  height: number;
+}
+
+export function PageCanvas({ page, painter, width, height }: PageCanvasProps) {
+  const picture = useMemo(
+    () => createPicture((canvas) => painter.paint(canvas, page, width, height), { width, height }),
+    [page, painter, width, height],
+  );
+  return (
+    <Canvas style={{ width, height, pointerEvents: 'none' }}>
+      <Picture picture={picture} />
+    </Canvas>
+  );
+}

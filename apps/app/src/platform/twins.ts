@@ -1,0 +1,24 @@
+// Compiles only while each .web file offers what its phone twin does.
+import type * as Host from './host';
+import type * as HostWeb from './host.web';
+import type * as Outlet from './outlet';
+import type * as OutletWeb from './outlet.web';
+import type * as PageCanvas from './PageCanvas';
+import type * as PageCanvasWeb from './PageCanvas.web';
+import type * as Painter from './painter';
+import type * as PainterWeb from './painter.web';
+import type * as Uris from './uris';
+import type * as UrisWeb from './uris.web';
+import type * as Window from './window';
+import type * as WindowWeb from './window.web';
+
+type Twin<Phone, Web extends Phone> = Web;
+
+export type Twins = [
+  Twin<typeof Host, typeof HostWeb>,
+  Twin<typeof Outlet, typeof OutletWeb>,
+  Twin<typeof PageCanvas, typeof PageCanvasWeb>,
+  Twin<typeof Painter, typeof PainterWeb>,
+  Twin<typeof Uris, typeof UrisWeb>,
+  Twin<typeof Window, typeof WindowWeb>,
+];

@@ -1,0 +1,140 @@
+import { mdiFileCogOutline, mdiRedo, mdiUndo } from '@mdi/js';
+import { problemsOf } from '@puzzle-book/engine/tools/validation';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { Keyboard, useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
+import { useShortcuts } from '../../platform/window';
+import { isDirty } from '../../session/session';
+import { frontOf } from '../../tools/registry';
+import { Button, IconButton } from '../../ui/Button';
+import { Column, Row } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { Header, Scroller } from '../../ui/Screen';
+import { useIsWide, usePalette } from '../../ui/theme';
+import { ActionBar } from './ActionBar';
+import { useListImport } from './ListImport';
+import { Preview } from './Preview';
+import { showsProblem, Tabs } from './Tabs';
+import { useEditorActions, type EditorProps } from './useEditorActions';
+
+const SETTINGS_WIDTH = 420;
+/** In a lower window, such as one with the keyboard up, the settings need all of the height. */
+const LEAST_HEIGHT_FOR_PREVIEW = 520;
+
+function useKeyboardShown(): boolean {
+  const [shown, setShown] = useState(false);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', () => setShown(true)),
+      Keyboard.addListener('keyboardDidHide', () => setShown(false)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return shown;
+}
+
+/** The frame that every tool's settings sit in. */
+export function Editor(props: EditorProps) {
+  const { session, navigation, route } = props;
+  const { tool } = session;
+  const front = frontOf(tool.id);
+  const palette = usePalette();
+  const wide = useIsWide();
+  const { width, height } = useWindowDimensions();
+  const cramped = useKeyboardShown() || height < LEAST_HEIGHT_FOR_PREVIEW;
+  const state = useStore(session.store);
+  const { past, present: project, future } = state.history;
+  const { payload } = project;
+  const problems = useMemo(() => problemsOf(tool, payload), [tool, payload]);
+  const [tab, setTab] = useState(front.tabs[0]);
+  const actions = useEditorActions(props, (problem) =>
+    setTab(front.tabs.find((each) => showsProblem(each, problem)) ?? tab),
+  );
+  const listImport = useListImport((list) => front.addList(session, list));
+  const generated = tool.isGenerated(payload);
+  const report = generated ? tool.report(payload) : undefined;
+  const saved = state.base > 0 && !isDirty(state);
+  const openPageSetup = () => navigation.navigate('PageSetup', { editor: route.key });
+
+  useShortcuts(useIsFocused() ? { save: actions.save, undo: session.undo, redo: session.redo } : null);
+  useEffect(() => navigation.setParams({ id: project.id }), [navigation, project.id]);
+  // Whatever was refused, the user is now acting on it.
+  const dismissFault = useEffectEvent(
+    () => problems.every(({ unfinished }) => unfinished) && actions.task.dismiss(),
+  );
+  useEffect(() => void dismissFault(), [payload]);
+
+  const preview = (
+    <Preview session={session} project={project} summary={report?.summary} onPageSetup={openPageSetup} />
+  );
+  const settings = (
+    <Column
+      grow
+      gap={0}
+      style={[{ backgroundColor: palette.card }, wide && { maxWidth: Math.min(SETTINGS_WIDTH, width / 2) }]}
+    >
+      <Tabs tabs={front.tabs} current={tab} problems={problems} onChange={setTab} />
+      <Scroller key={tab.name}>
+        {state.draftFault ? (
+          <Notice kind="error" message={`Your changes are only in memory. ${state.draftFault}`} />
+        ) : null}
+        {report?.warnings.map(({ message, remedies }) => (
+          <Notice key={message} message={message}>
+            {remedies.map(({ label, change }) => (
+              <Button key={label} label={label} onPress={() => actions.generate(change)} />
+            ))}
+          </Notice>
+        ))}
+        <tab.Panel session={session} payload={payload} problems={problems} onImport={listImport.pick} />
+      </Scroller>
+      <ActionBar
+        task={actions.task}
+        generated={generated}
+        onGenerate={() => actions.generate()}
+        onExport={actions.openExport}
+      />
+    </Column>
+  );
+
+  return (
+    <>
+      <Header title={project.name} onBack={() => navigation.goBack()}>
+        <IconButton icon={mdiUndo} label="Undo" disabled={past.length === 0} onPress={session.undo} />
+        <IconButton icon={mdiRedo} label="Redo" disabled={future.length === 0} onPress={session.redo} />
+        {wide ? (
+          <Button
+            icon={mdiFileCogOutline}
+            label="Page setup"
+            onPress={openPageSetup}
+            style={{ minHeight: 44, marginHorizontal: 12 }}
+          />
+        ) : (
+          <IconButton icon={mdiFileCogOutline} label="Page setup" onPress={openPageSetup} />
+        )}
+        <Button
+          kind="link"
+          label={saved ? 'Saved' : 'Save'}
+          disabled={saved}
+          onPress={actions.save}
+          style={{ minWidth: 56 }}
+        />
+      </Header>
+      {wide ? (
+        <Row grow gap={0} style={{ alignItems: 'stretch', borderTopWidth: 1, borderColor: palette.hairline }}>
+          {settings}
+          {preview}
+        </Row>
+      ) : (
+        <>
+          {cramped ? null : (
+            <Column style={{ height: height * (height > 700 ? 0.42 : 0.36) }}>{preview}</Column>
+          )}
+          {settings}
+        </>
+      )}
+      {actions.dialog}
+      {listImport.dialog}
+    </>
+  );
+}

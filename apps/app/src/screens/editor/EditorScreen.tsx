@@ -1,0 +1,47 @@
+import { messageOf } from '@puzzle-book/engine/core/errors';
+import { useEffect, useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+import type { ScreenProps } from '../../routes';
+import { openSession, openSessions } from '../../session/open';
+import type { Session } from '../../session/session';
+import { Notice } from '../../ui/Notice';
+import { Header, Screen, Scroller } from '../../ui/Screen';
+import { usePalette } from '../../ui/theme';
+import { Editor } from './Editor';
+
+export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
+  // The route follows the project when it is saved as a copy. That must not open it again.
+  const [opening] = useState(route.params);
+  const [session, setSession] = useState<Session>();
+  const [fault, setFault] = useState<string>();
+  const { secondary } = usePalette();
+
+  useEffect(() => {
+    openSession(opening).then(setSession, (error: unknown) => setFault(messageOf(error)));
+  }, [opening]);
+
+  useEffect(() => {
+    if (!session) return;
+    openSessions.set(route.key, session);
+    return () => void openSessions.delete(route.key);
+  }, [session, route.key]);
+
+  return (
+    <Screen>
+      {session ? (
+        <Editor session={session} navigation={navigation} route={route} />
+      ) : (
+        <>
+          <Header title={fault ? 'Project' : 'Opening…'} onBack={() => navigation.goBack()} />
+          <Scroller>
+            {fault ? (
+              <Notice kind="error" message={`This project cannot be opened. ${fault}`} />
+            ) : (
+              <ActivityIndicator aria-label="Opening" color={secondary} />
+            )}
+          </Scroller>
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,100 @@
+import { UserError } from '@puzzle-book/engine/core/errors';
+import { childSeed } from '@puzzle-book/engine/core/random';
+import { makePuzzle } from '@puzzle-book/engine/tools/make';
+import type { BasePayload } from '@puzzle-book/engine/tools/tool';
+import { problemsOf, type Problem } from '@puzzle-book/engine/tools/validation';
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+import { useCloseGuard } from '../../platform/window';
+import type { ScreenProps } from '../../routes';
+import { previewOf } from '../../session/pages';
+import { saveSession } from '../../session/save';
+import { isDirty, type Session } from '../../session/session';
+import { frontOf } from '../../tools/registry';
+import { addTyped } from '../../tools/shared/WordBox';
+import { useQuestion } from '../../ui/Dialog';
+import { useTask, type RunJob } from '../../ui/useTask';
+
+export interface EditorProps extends ScreenProps<'Editor'> {
+  session: Session;
+}
+
+/** Generate, Save, Export and leaving. `reveal` brings the field of a problem into view. */
+export function useEditorActions(
+  { session, navigation, route }: EditorProps,
+  reveal: (problem: Problem) => void,
+) {
+  const { tool } = session;
+  const task = useTask();
+  const [dialog, ask] = useQuestion();
+
+  /** Takes in what is still in the entry box, and stops at the first problem that `blocks`. */
+  function prepare(blocks: (problem: Problem) => boolean) {
+    addTyped({ session, addList: frontOf(tool.id).addList });
+    const problem = problemsOf(tool, session.project().payload).find(blocks);
+    if (!problem) return;
+    reveal(problem);
+    throw new UserError(problem.unfinished ? problem.message : 'Fix the fault marked in red first.');
+  }
+
+  async function generate(run: RunJob) {
+    prepare(() => true);
+    const before = session.project().payload;
+    const made = await run(
+      makePuzzle(tool, { ...before, seed: childSeed(before.seed, Date.now() % 2 ** 31) }),
+    );
+    // Settings may have changed meanwhile: a new style is kept, and a new list makes this puzzle void.
+    const { payload } = session.project();
+    if (JSON.stringify(tool.recipe(payload)) !== JSON.stringify(tool.recipe(before))) return;
+    const puzzle = Object.entries(made).filter(([field]) => field === 'seed' || field in tool.blank);
+    session.setPayload({ ...payload, ...Object.fromEntries(puzzle) });
+  }
+
+  async function save() {
+    prepare(({ unfinished }) => !unfinished);
+    await saveSession(session, ask);
+  }
+
+  usePreventRemove(useStore(session.store, isDirty), ({ data }) => {
+    task.cancel();
+    void ask({
+      title: 'Save your changes?',
+      message: `“${session.project().name}” has changes that are not saved.`,
+      answers: ['Stay', 'Discard', 'Save'],
+    }).then((answer) => {
+      if (answer === 'Stay') return;
+      task.start(async () => {
+        await (answer === 'Save' ? save() : session.discard());
+        navigation.dispatch(data.action);
+      });
+    });
+  });
+
+  useCloseGuard(session.drafts.isBehind);
+  useEffect(() => {
+    // A phone may kill the app at any time once it is out of sight.
+    const subscription = AppState.addEventListener('change', () => void session.drafts.flush());
+    return () => subscription.remove();
+  }, [session]);
+
+  return {
+    task,
+    dialog,
+    save: () => task.start(save),
+    generate(settings: Partial<BasePayload> = {}) {
+      session.set(settings);
+      task.start(generate);
+    },
+    openExport: () =>
+      task.start(async (run) => {
+        prepare(() => true);
+        if (!tool.isGenerated(session.project().payload)) await generate(run);
+        // A refusal is already on show in place of the page.
+        if (previewOf(session, session.project()).refusal)
+          throw new UserError('The puzzle does not fit the page yet.');
+        navigation.navigate('Export', { editor: route.key });
+      }),
+  };
+}

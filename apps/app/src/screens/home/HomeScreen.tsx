@@ -1,0 +1,143 @@
+import { mdiClose, mdiMagnify, mdiPlus } from '@mdi/js';
+import type { ProjectRow } from '@puzzle-book/engine/library/projects';
+import { useState } from 'react';
+import { FlatList } from 'react-native';
+import type { Routes, ScreenProps } from '../../routes';
+import { FRONTS } from '../../tools/registry';
+import { Button, CENTERED_ROW, IconButton, Touch } from '../../ui/Button';
+import { Chip, ChipRow } from '../../ui/Choice';
+import { Input } from '../../ui/Field';
+import { Icon } from '../../ui/Icon';
+import { Column, ReadingColumn, Row } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { PAGE_SHADOW, usePalette } from '../../ui/theme';
+import { ToolTiles } from '../picker/ToolTiles';
+import { Attention } from './Attention';
+import { ProjectCard } from './ProjectCard';
+import { ProjectMenu } from './ProjectMenu';
+import { useShelves } from './useShelves';
+
+const FILTERS = [{ id: '', name: 'All' }, ...FRONTS.map(({ tool }) => tool)];
+
+const searchable = (text: string) =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .trim();
+
+function Welcome({ onStart }: { onStart: (route: Routes['Editor']) => void }) {
+  return (
+    <Column gap={20} style={{ paddingTop: 24 }}>
+      <Column gap={4}>
+        <Text size="title">No projects yet</Text>
+        <Text tone="secondary">Pick a tool to make your first page. Your work stays on this device.</Text>
+      </Column>
+      <ToolTiles onStart={onStart} />
+    </Column>
+  );
+}
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
+  const { accent, onAccent } = usePalette();
+  const { shelves, fault, refresh } = useShelves();
+  const [query, setQuery] = useState<string | null>(null);
+  const [filter, setFilter] = useState('');
+  const [menuRow, setMenuRow] = useState<ProjectRow>();
+  const open = (route: Routes['Editor']) => navigation.navigate('Editor', route);
+  const rows = shelves?.rows ?? [];
+  const sought = searchable(query ?? '');
+  const shown = rows.filter(
+    (row) => (!filter || row.tool === filter) && (!sought || searchable(row.name).includes(sought)),
+  );
+
+  const header = (
+    <Column>
+      {query !== null ? (
+        <Input
+          label="Search projects"
+          placeholder="Search by name"
+          autoFocus
+          value={query}
+          onChangeText={setQuery}
+        />
+      ) : null}
+      {rows.length > 0 ? (
+        <ChipRow role="radiogroup" aria-label="Show">
+          {FILTERS.map(({ id, name }) => (
+            <Chip key={id} role="radio" label={name} chosen={id === filter} onPress={() => setFilter(id)} />
+          ))}
+        </ChipRow>
+      ) : null}
+      {fault ? (
+        <Notice kind="error" message={`Your projects could not be read. ${fault}`}>
+          <Button label="Retry" onPress={refresh} />
+        </Notice>
+      ) : null}
+      {shelves ? <Attention shelves={shelves} onOpen={open} onChange={refresh} /> : null}
+    </Column>
+  );
+
+  return (
+    <Screen>
+      <ReadingColumn>
+        <Row style={{ minHeight: 64, paddingLeft: 16, paddingRight: 4, paddingTop: 12 }}>
+          <Text role="heading" size="display" style={{ flex: 1 }}>
+            Projects
+          </Text>
+          {query !== null ? (
+            <IconButton icon={mdiClose} label="Close search" onPress={() => setQuery(null)} />
+          ) : rows.length > 0 ? (
+            <IconButton icon={mdiMagnify} label="Search" onPress={() => setQuery('')} />
+          ) : null}
+        </Row>
+        <FlatList
+          data={shown}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 96, gap: 8 }}
+          ListHeaderComponent={header}
+          ListEmptyComponent={
+            rows.length > 0 ? (
+              <Text tone="secondary">No projects match. Try another name or filter.</Text>
+            ) : shelves ? (
+              <Welcome onStart={open} />
+            ) : undefined
+          }
+          renderItem={({ item }) => (
+            <ProjectCard row={item} onOpen={() => open({ id: item.id })} onMenu={() => setMenuRow(item)} />
+          )}
+        />
+        <Touch
+          label="New project"
+          onPress={() => navigation.navigate('ToolPicker')}
+          style={[
+            CENTERED_ROW,
+            {
+              position: 'absolute',
+              right: 20,
+              bottom: 20,
+              width: 60,
+              height: 60,
+              borderRadius: 18,
+              backgroundColor: accent,
+              boxShadow: PAGE_SHADOW,
+            },
+          ]}
+        >
+          <Icon path={mdiPlus} color={onAccent} size={28} />
+        </Touch>
+      </ReadingColumn>
+      {menuRow ? (
+        <ProjectMenu
+          row={menuRow}
+          onClose={() => {
+            setMenuRow(undefined);
+            refresh();
+          }}
+        />
+      ) : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { mdiDotsVertical } from '@mdi/js';
+import type { ProjectRow } from '@puzzle-book/engine/library/projects';
+import { useEffect, useState } from 'react';
+import { Image, View } from 'react-native';
+import { lendUri } from '../../platform/uris';
+import { frontOf } from '../../tools/registry';
+import { CENTERED_ROW, IconButton, Touch } from '../../ui/Button';
+import { Column, Row, useCardStyle } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { PAGE_SHADOW } from '../../ui/theme';
+import { when } from '../../ui/when';
+
+const PAPER = { width: 52, height: 66 };
+
+function Thumbnail({ path }: { path: string | null }) {
+  const [uri, setUri] = useState<string>();
+  useEffect(() => {
+    if (!path) return;
+    // A missing thumbnail leaves blank paper.
+    const lending = lendUri(path).catch(() => null);
+    void lending.then((lent) => setUri(lent?.uri));
+    return () => void lending.then((lent) => lent?.release());
+  }, [path]);
+  return (
+    <View aria-hidden style={[PAPER, { backgroundColor: '#FFFFFF', boxShadow: PAGE_SHADOW }]}>
+      {uri ? <Image source={{ uri }} resizeMode="contain" style={PAPER} /> : null}
+    </View>
+  );
+}
+
+export function ProjectCard({
+  row,
+  onOpen,
+  onMenu,
+}: {
+  row: ProjectRow;
+  onOpen: () => void;
+  onMenu: () => void;
+}) {
+  const details = `${frontOf(row.tool).tool.name} · ${when(row.updatedAt)}`;
+  return (
+    <Row gap={0} style={useCardStyle()}>
+      <Touch
+        label={`Open ${row.name}, ${details}`}
+        onPress={onOpen}
+        onLongPress={onMenu}
+        style={[CENTERED_ROW, { flex: 1, gap: 14, padding: 10 }]}
+      >
+        <Thumbnail path={row.thumbnailUri} />
+        <Column grow gap={2}>
+          <Text strong numberOfLines={2}>
+            {row.name}
+          </Text>
+          <Text size="small" tone="secondary">
+            {details}
+          </Text>
+        </Column>
+      </Touch>
+      <IconButton icon={mdiDotsVertical} label={`More for ${row.name}`} onPress={onMenu} />
+    </Row>
+  );
+}

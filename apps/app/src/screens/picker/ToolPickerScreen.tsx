@@ -1,0 +1,17 @@
+import type { ScreenProps } from '../../routes';
+import { ReadingColumn } from '../../ui/layout';
+import { Header, Screen, Scroller } from '../../ui/Screen';
+import { ToolTiles } from './ToolTiles';
+
+export function ToolPickerScreen({ navigation }: ScreenProps<'ToolPicker'>) {
+  return (
+    <Screen>
+      <ReadingColumn>
+        <Header title="New project" onBack={() => navigation.goBack()} />
+        <Scroller>
+          <ToolTiles onStart={(route) => navigation.replace('Editor', route)} />
+        </Scroller>
+      </ReadingColumn>
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { UserError } from '@puzzle-book/engine/core/errors';
+import { firstUnprintable } from '@puzzle-book/engine/core/printable';
+import type { Project } from '@puzzle-book/engine/library/project';
+import type { Page } from '@puzzle-book/engine/page/model';
+import { pagesOf } from '@puzzle-book/engine/tools/make';
+import { LONGEST_TITLE } from '@puzzle-book/engine/tools/validation';
+import { tidyText } from '@puzzle-book/engine/words/entries';
+import type { Session } from './session';
+
+export interface Preview {
+  pages: Page[];
+  /** Why there are no pages. */
+  refusal?: string;
+}
+
+const previews = new WeakMap<Project, Preview>();
+
+function layOut({ tool, shop }: Session, { payload, pageSetup }: Project): Preview {
+  // A title's fault is shown at its field. The page stays in view meanwhile.
+  const title = firstUnprintable(tidyText(payload.title)) ? '' : payload.title.slice(0, LONGEST_TITLE);
+  try {
+    const { pages, answerPages } = pagesOf(tool, { ...payload, title }, pageSetup, shop.fonts);
+    return { pages: [...pages, ...answerPages] };
+  } catch (error) {
+    if (error instanceof UserError) return { pages: [], refusal: error.message };
+    throw error;
+  }
+}
+
+/** Every page of a project, laid out once however many screens show it. */
+export function previewOf(session: Session, project: Project): Preview {
+  const preview = previews.get(project) ?? layOut(session, project);
+  previews.set(project, preview);
+  return preview;
+}

@@ -1,0 +1,11 @@
+import type { ToolFront } from './toolFront';
+import { wordSearchFront } from './wordsearch/front';
+
+// A front is only ever handed sessions of its own tool, which the types cannot say.
+export const FRONTS = [wordSearchFront] as unknown as readonly ToolFront[];
+
+export function frontOf(toolId: string): ToolFront {
+  const front = FRONTS.find(({ tool }) => tool.id === toolId);
+  if (!front) throw new Error(`The app has no editor for “${toolId}”.`);
+  return front;
+}

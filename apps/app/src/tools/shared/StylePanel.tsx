@@ -1,0 +1,53 @@
+import { FAMILIES, FAMILY_IDS } from '@puzzle-book/engine/page/families';
+import { THEME_IDS, THEMES } from '@puzzle-book/engine/page/themes';
+import type { BasePayload } from '@puzzle-book/engine/tools/tool';
+import { Choice, Toggle } from '../../ui/Choice';
+import { Field } from '../../ui/Field';
+import { faultOf, type PanelProps, type Tab } from '../toolFront';
+
+function StylePanel<Payload extends BasePayload>({ session, payload, problems }: PanelProps<Payload>) {
+  const set = (settings: Partial<BasePayload>, field?: string) =>
+    session.set(settings as Partial<Payload>, field);
+  return (
+    <>
+      <Field
+        label="Title"
+        placeholder="Printed above the puzzle"
+        value={payload.title}
+        fault={faultOf(problems, 'title')}
+        onChangeText={(title) => set({ title }, 'title')}
+      />
+      <Choice
+        label="Theme"
+        options={THEME_IDS}
+        nameOf={(id) => THEMES[id].name}
+        value={payload.theme}
+        onChange={(theme) => set({ theme })}
+      />
+      <Choice
+        label="Font"
+        options={[null, ...FAMILY_IDS]}
+        nameOf={(id) => (id ? FAMILIES[id].name : 'Match the theme')}
+        value={payload.font}
+        onChange={(font) => set({ font })}
+      />
+      <Toggle
+        label="Large print"
+        hint="Letters of 16 pt or more"
+        value={payload.largePrint}
+        onChange={(largePrint) => set({ largePrint })}
+      />
+      <Toggle
+        label="Name and date line"
+        value={payload.nameLine}
+        onChange={(nameLine) => set({ nameLine })}
+      />
+    </>
+  );
+}
+
+export const styleTab = <Payload extends BasePayload>(): Tab<Payload> => ({
+  name: 'Style',
+  fields: ['title'],
+  Panel: StylePanel,
+});

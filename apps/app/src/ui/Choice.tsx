@@ -1,0 +1,103 @@
+import type { ComponentProps } from 'react';
+import { View } from 'react-native';
+import { CENTERED_ROW, Touch } from './Button';
+import { Icon } from './Icon';
+import { Column, Labeled, Row } from './layout';
+import { Text } from './Text';
+import { TOUCH, usePalette } from './theme';
+
+interface ChipProps extends ComponentProps<typeof Touch> {
+  /** Shown instead of `label`. */
+  text?: string;
+  icon?: string;
+  chosen?: boolean;
+}
+
+/** It looks smaller than the area that takes a tap. */
+export function Chip({ text, icon, chosen, ...rest }: ChipProps) {
+  const { ink, card, hairline, secondary } = usePalette();
+  const look = { backgroundColor: chosen ? ink : card, borderColor: chosen ? ink : hairline, borderWidth: 1 };
+  return (
+    <Touch
+      aria-checked={chosen}
+      style={{ justifyContent: 'center', borderRadius: TOUCH / 2, maxWidth: '100%' }}
+      {...rest}
+    >
+      <View style={[CENTERED_ROW, look, { gap: 4, minHeight: 36, paddingHorizontal: 13, borderRadius: 18 }]}>
+        <Text size="small" tone={chosen ? 'card' : 'ink'}>
+          {text ?? rest.label}
+        </Text>
+        {icon ? <Icon path={icon} color={chosen ? card : secondary} size={15} /> : null}
+      </View>
+    </Touch>
+  );
+}
+
+export const ChipRow = (props: ComponentProps<typeof Row>) => <Row wrap style={{ rowGap: 0 }} {...props} />;
+
+interface ChoiceProps<Value> {
+  label: string;
+  hint?: string;
+  options: readonly Value[];
+  nameOf: (option: Value) => string;
+  value: Value;
+  onChange: (option: Value) => void;
+}
+
+export function Choice<Value>({ label, hint, options, nameOf, value, onChange }: ChoiceProps<Value>) {
+  return (
+    <Labeled label={label} hint={hint}>
+      <ChipRow role="radiogroup" aria-label={label}>
+        {options.map((option) => (
+          <Chip
+            key={nameOf(option)}
+            role="radio"
+            label={nameOf(option)}
+            chosen={option === value}
+            onPress={() => onChange(option)}
+          />
+        ))}
+      </ChipRow>
+    </Labeled>
+  );
+}
+
+interface ToggleProps {
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function Toggle({ label, hint, value, onChange }: ToggleProps) {
+  const { ink, outline, card } = usePalette();
+  return (
+    <Touch
+      role="switch"
+      label={label}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={CENTERED_ROW}
+    >
+      <Column grow gap={0}>
+        <Text>{label}</Text>
+        {hint ? (
+          <Text size="small" tone="secondary">
+            {hint}
+          </Text>
+        ) : null}
+      </Column>
+      <View style={{ width: 46, padding: 3, borderRadius: 14, backgroundColor: value ? ink : outline }}>
+        <View
+          style={{
+            width: 22,
+            height: 22,
+            borderRadius: 11,
+            backgroundColor: card,
+            marginLeft: value ? 18 : 0,
+          }}
+        />
+      </View>
+    </Touch>
+  );
+}

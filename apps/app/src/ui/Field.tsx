@@ -1,0 +1,38 @@
+import { TextInput, type TextInputProps } from 'react-native';
+import { Labeled } from './layout';
+import { FONT, RADIUS, usePalette } from './theme';
+
+interface Props extends TextInputProps {
+  label: string;
+  fault?: string;
+}
+
+/** A text box whose label is only spoken. */
+export function Input({ label, fault, style, ...rest }: Props) {
+  const palette = usePalette();
+  const look = {
+    minHeight: 48,
+    minWidth: 0,
+    paddingHorizontal: 14,
+    paddingVertical: 12,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+    borderColor: fault ? palette.error : palette.outline,
+    backgroundColor: palette.card,
+    color: palette.ink,
+    fontFamily: FONT.regular,
+    // Any smaller, and Safari on a phone zooms the page.
+    fontSize: 16,
+  };
+  return (
+    <TextInput aria-label={label} placeholderTextColor={palette.secondary} style={[look, style]} {...rest} />
+  );
+}
+
+export function Field({ hint, ...rest }: Props & { hint?: string }) {
+  return (
+    <Labeled label={rest.label} hint={hint} fault={rest.fault}>
+      <Input {...rest} />
+    </Labeled>
+  );
+}

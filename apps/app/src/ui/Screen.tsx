@@ -1,0 +1,93 @@
+import { mdiArrowLeft, mdiClose } from '@mdi/js';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ModalLayer } from '../platform/window';
+import { IconButton } from './Button';
+import { Column, Row } from './layout';
+import { Text } from './Text';
+import { useIsWide, usePalette } from './theme';
+
+export function Screen({ children }: { children: ReactNode }) {
+  return (
+    <SafeAreaView style={{ flex: 1, backgroundColor: usePalette().background }}>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        {children}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+interface HeaderProps {
+  title: string;
+  onBack: () => void;
+  children?: ReactNode;
+}
+
+export function Header({ title, onBack, children }: HeaderProps) {
+  return (
+    <Row gap={0} style={{ minHeight: 56, paddingLeft: 4, paddingRight: 12 }}>
+      <IconButton icon={mdiArrowLeft} label="Back" onPress={onBack} />
+      <Text role="heading" size="title" numberOfLines={1} style={{ flex: 1 }}>
+        {title}
+      </Text>
+      {children}
+    </Row>
+  );
+}
+
+export function Scroller({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ padding: 16, gap: 16 }}>
+      {children}
+    </ScrollView>
+  );
+}
+
+export function Scrim({ onPress }: { onPress: () => void }) {
+  const backgroundColor = usePalette().scrim;
+  return (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      onPress={onPress}
+      style={[StyleSheet.absoluteFill, { backgroundColor }]}
+    />
+  );
+}
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** A modal screen: from the bottom on a phone, and at the side of a wide window, so the page stays in view. */
+export function Sheet({ title, onClose, footer, children }: SheetProps) {
+  const { background, hairline } = usePalette();
+  const insets = useSafeAreaInsets();
+  const wide = useIsWide();
+  const place = wide
+    ? ({ flex: 1, width: 420, paddingTop: insets.top, paddingLeft: insets.left } as const)
+    : ({ maxHeight: '88%', borderTopLeftRadius: 20, borderTopRightRadius: 20 } as const);
+  return (
+    <ModalLayer label={title} onEscape={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, justifyContent: 'flex-end' }}>
+        <Scrim onPress={onClose} />
+        <Column gap={0} style={[place, { backgroundColor: background, paddingBottom: insets.bottom }]}>
+          <Row style={{ paddingLeft: 16, paddingRight: 4, paddingTop: 8 }}>
+            <Text role="heading" size="title" style={{ flex: 1 }}>
+              {title}
+            </Text>
+            <IconButton icon={mdiClose} label="Close" onPress={onClose} />
+          </Row>
+          <Scroller>{children}</Scroller>
+          <Column style={{ padding: 16, paddingVertical: 12, borderTopWidth: 1, borderColor: hairline }}>
+            {footer}
+          </Column>
+        </Column>
+      </KeyboardAvoidingView>
+    </ModalLayer>
+  );
+}

@@ -1,0 +1,94 @@
+// The flags that every printing command shares, and the settings that they stand for.
+import { LANGUAGES, type Language } from '@puzzle-book/engine/core/language';
+import { MAX_SEED } from '@puzzle-book/engine/core/random';
+import { RESOLUTIONS } from '@puzzle-book/engine/export/files';
+import { FAMILY_IDS, type FamilyId } from '@puzzle-book/engine/page/families';
+import { MARGIN_MM, type PageSetup } from '@puzzle-book/engine/page/setup';
+import { THEME_IDS, type ThemeId } from '@puzzle-book/engine/page/themes';
+import type { BasePayload } from '@puzzle-book/engine/tools/tool';
+import { Command, InvalidArgumentError, Option } from 'commander';
+
+const PAGES = { a4: 'A4', letter: 'LETTER', '6x9': '6x9', '8.5x11': '8_5x11', '8x10': '8x10' } as const;
+const SOLUTIONS = { end: 'end', 'after-each': 'afterEach', separate: 'separate', none: undefined } as const;
+
+export interface PrintFlags {
+  output?: string;
+  title?: string;
+  theme?: ThemeId;
+  font?: FamilyId;
+  largePrint?: boolean;
+  nameLine?: boolean;
+  page?: keyof typeof PAGES;
+  landscape?: boolean;
+  margin?: number;
+  solutions?: keyof typeof SOLUTIONS;
+  dpi: number;
+}
+
+export interface MakeFlags extends PrintFlags {
+  seed?: number;
+  language?: Language;
+}
+
+/** Finds the value that the user typed, in any case. */
+export function oneOf<Value extends string | number>(values: readonly Value[]): (typed: string) => Value {
+  return (typed) => {
+    const found = values.find((value) => String(value) === typed.trim().toLowerCase());
+    if (found === undefined) throw new InvalidArgumentError(`Use one of: ${values.join(', ')}.`);
+    return found;
+  };
+}
+
+export const choice = (flags: string, about: string, values: readonly (string | number)[]): Option =>
+  new Option(flags, `${about}: ${values.join(', ')}`).argParser(oneOf(values));
+
+export function numberFrom(least: number, most: number, kind: 'whole number' | 'number' = 'whole number') {
+  return (typed: string): number => {
+    const value = (kind === 'number' ? /^\d+(\.\d+)?$/ : /^\d+$/).test(typed) ? Number(typed) : NaN;
+    if (value >= least && value <= most) return value;
+    throw new InvalidArgumentError(`Use a ${kind} from ${least} to ${most}.`);
+  };
+}
+
+export const printCommand = (name: string): Command =>
+  new Command(name)
+    .option('-o, --output <file>', 'a .pdf, .png or .svg, or .json for the project')
+    .option('--title <text>', 'an empty title prints none')
+    .addOption(choice('--theme <name>', 'the design', THEME_IDS))
+    .addOption(choice('--font <name>', 'instead of the theme’s font', FAMILY_IDS))
+    .option('--large-print', 'type of 16 pt or more')
+    .option('--no-large-print')
+    .option('--name-line', 'a line for name and date')
+    .option('--no-name-line')
+    .addOption(choice('--page <size>', 'the paper', Object.keys(PAGES)))
+    .option('--landscape', 'turn the page on its side')
+    .option('--no-landscape')
+    .option('--margin <mm>', 'from 5 to 30', numberFrom(MARGIN_MM.least, MARGIN_MM.most, 'number'))
+    .addOption(choice('--solutions <where>', 'where the answers go', Object.keys(SOLUTIONS)))
+    .addOption(choice('--dpi <n>', 'for PNG', RESOLUTIONS).default(300));
+
+export const makeCommand = (name: string): Command =>
+  printCommand(name)
+    .option('--seed <n>', 'the same seed gives the same puzzle', numberFrom(0, MAX_SEED))
+    .addOption(choice('--language <code>', 'for labels and spelling', LANGUAGES));
+
+/** Without the settings whose flags were not given. */
+export const given = <Settings extends object>(settings: Settings): Settings =>
+  Object.fromEntries(Object.entries(settings).filter(([, value]) => value !== undefined)) as Settings;
+
+export const styleSettings = ({
+  title,
+  theme,
+  font,
+  largePrint,
+  nameLine,
+}: PrintFlags): Partial<BasePayload> => given({ title, theme, font, largePrint, nameLine });
+
+export const pageSettings = ({ page, landscape, margin, solutions }: PrintFlags): Partial<PageSetup> =>
+  given<Partial<PageSetup>>({
+    size: page && PAGES[page],
+    orientation: landscape === undefined ? undefined : landscape ? 'landscape' : 'portrait',
+    marginMm: margin,
+    includeSolutions: solutions && solutions !== 'none',
+    solutionPlacement: solutions && SOLUTIONS[solutions],
+  });

@@ -1,0 +1,52 @@
+import { PDFDocument } from 'pdfkit';
+import { wait, type Job } from '../core/job';
+import type { Face } from '../page/fonts';
+import type { Page } from '../page/model';
+import { pdfContent, type PdfFont } from './pdfContent';
+import { concatenated, type Sink } from './sink';
+
+/** pdfkit emits a chunk for each line, and a phone pays for each write. */
+const CHUNKS_PER_WRITE = 500;
+
+function embed(document: PDFDocument, face: Face): PdfFont & { reference: unknown } {
+  const font = document.font(face.font)._font;
+  const codes: string[] = [];
+  return {
+    name: font.id,
+    reference: font.ref(),
+    code({ id, advance, text }) {
+      if (codes[id]) return codes[id];
+      const inSubset = font.subset.includeGlyph(id);
+      font.widths[inSubset] = advance * 1000;
+      font.unicode[inSubset] = [text.charCodeAt(0)];
+      return (codes[id] = `<${inSubset.toString(16).padStart(4, '0')}>`);
+    },
+  };
+}
+
+export function* writePdf(pages: readonly Page[], sink: Sink): Job<void> {
+  const document = new PDFDocument({ autoFirstPage: false, font: null });
+  // No author, dates or program name: the file says nothing of the user, and KDP wants no metadata.
+  document.info = {};
+  const chunks: Uint8Array[] = [];
+  document.on('data', (chunk) => chunks.push(chunk));
+  const ended = new Promise<void>((resolve) => document.on('end', resolve));
+  const fonts = new Map<Face, ReturnType<typeof embed>>();
+
+  function fontOf(face: Face): PdfFont {
+    let font = fonts.get(face);
+    if (!font) fonts.set(face, (font = embed(document, face)));
+    document.page.fonts[font.name] = font.reference;
+    return font;
+  }
+
+  for (const [index, page] of pages.entries()) {
+    document.addPage({ size: [page.width, page.height], margin: 0 });
+    document.page.write(pdfContent(page.draw(), fontOf));
+    if (chunks.length >= CHUNKS_PER_WRITE) yield* wait(sink(concatenated(chunks.splice(0))));
+    yield (index + 1) / (pages.length + 1);
+  }
+  document.end();
+  yield* wait(ended);
+  yield* wait(sink(concatenated(chunks)));
+}

@@ -1,0 +1,24 @@
+// The part of pdfkit 0.22.0 that pdf.ts uses. `_font` and `page` are internal, which is why it is pinned.
+declare module 'pdfkit' {
+  import type { Font } from 'fontkit';
+
+  export interface EmbeddedFont {
+    id: string;
+    subset: { includeGlyph: (id: number) => number };
+    widths: number[];
+    unicode: number[][];
+    ref: () => unknown;
+  }
+
+  export class PDFDocument {
+    constructor(options: { autoFirstPage: false; font: null });
+    info: Record<string, unknown>;
+    _font: EmbeddedFont;
+    page: { fonts: Record<string, unknown>; write: (content: string) => void };
+    font(font: Font): this;
+    addPage(options: { size: [number, number]; margin: number }): this;
+    on(event: 'data', listener: (chunk: Uint8Array) => void): this;
+    on(event: 'end', listener: () => void): this;
+    end(): void;
+  }
+}

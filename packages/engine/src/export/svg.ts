@@ -1,0 +1,48 @@
+import { POINTS_PER_INCH } from '../core/units';
+import { walk, type Page, type PathItem, type TextItem } from '../page/model';
+import { svgNumber, svgPath } from './svgPath';
+
+const escaped = (text: string) => text.replace(/[<>&"']/g, (character) => `&#${character.charCodeAt(0)};`);
+
+function pathElement({ path, fill, stroke }: PathItem, x: number, y: number): string {
+  const ends = stroke?.round ? ' stroke-linecap="round" stroke-linejoin="round"' : '';
+  const pen = stroke ? ` stroke="${stroke.color}" stroke-width="${svgNumber(stroke.width)}"${ends}` : '';
+  const move = `translate(${svgNumber(x)} ${svgNumber(y)})`;
+  return `<path transform="${move}" d="${svgPath(path)}" fill="${fill ?? 'none'}"${pen}/>`;
+}
+
+/** Text is drawn as outlines, so that the page looks the same where our fonts are not installed. */
+export function pageToSvg(page: Page): string {
+  const outlines = new Map<string, string>();
+  const elements: string[] = [];
+
+  function textElement(
+    { face, size, color, glyphs, offsets, ...at }: TextItem,
+    x: number,
+    y: number,
+  ): string {
+    const em = face.font.unitsPerEm;
+    const uses = glyphs.map(({ id }, index) => {
+      const name = `${face.name}-${id}`;
+      if (!outlines.has(name)) outlines.set(name, face.font.getGlyph(id).path.toSVG());
+      return `<use xlink:href="#${name}" x="${Math.round(offsets[index] * em)}"/>`;
+    });
+    const scale = Math.round((size / em) * 1e7) / 1e7;
+    const matrix = `matrix(${scale} 0 0 ${-scale} ${svgNumber(x + at.x)} ${svgNumber(y + at.y)})`;
+    const label = escaped(glyphs.map(({ text }) => text).join(''));
+    return `<g role="img" aria-label="${label}" fill="${color}" transform="${matrix}">${uses.join('')}</g>`;
+  }
+
+  walk(page.draw(), (item, x, y) => {
+    elements.push(item.kind === 'text' ? textElement(item, x, y) : pathElement(item, x, y));
+  });
+  const [width, height] = [page.width, page.height].map(svgNumber);
+  const [inchesWide, inchesHigh] = [width, height].map((points) => svgNumber(points / POINTS_PER_INCH));
+  return [
+    `<svg xmlns="http://www.w3.org/2000/svg" xmlns:xlink="http://www.w3.org/1999/xlink" width="${inchesWide}in" height="${inchesHigh}in" viewBox="0 0 ${width} ${height}">`,
+    `<defs>${Array.from(outlines, ([name, path]) => `<path id="${name}" d="${path}"/>`).join('')}</defs>`,
+    `<rect width="${width}" height="${height}" fill="#ffffff"/>`,
+    ...elements,
+    '</svg>\n',
+  ].join('\n');
+}

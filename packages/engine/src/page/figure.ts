@@ -1,0 +1,117 @@
+// Shares a page between a grid and its list.
+import type { Block, Part } from './block';
+import { setList, type List } from './list';
+import { group, type Item, type Size } from './model';
+import type { Style } from './style';
+
+/** A drawing that scales, such as a grid. */
+export interface Figure {
+  /** Width over height. */
+  aspect: number;
+  /** Any narrower, and its type would be too small. */
+  minWidth: number;
+  maxWidth: number;
+  draw: (width: number) => Item[];
+}
+
+/** The figure keeps this share of its largest size before the list's type starts to shrink. */
+const GENEROUS = 0.88;
+/** Rather than shrink under this share, the figure sends the list on to another page. */
+const CRAMPED = 0.6;
+const SMALLEST_EASY_LIST_TYPE = 8;
+const LIST_SHARES_BESIDE = [0.25, 0.34, 0.44, 0.54];
+
+const widthWithin = (figure: Figure, { width, height }: Size) =>
+  Math.min(figure.maxWidth, width, height * figure.aspect);
+
+const figurePart = (figure: Figure, width: number): Part => ({
+  width,
+  height: width / figure.aspect,
+  draw: () => figure.draw(width),
+});
+
+export function figureAlone(figure: Figure): Block {
+  return (area) => {
+    const width = widthWithin(figure, area);
+    return width >= figure.minWidth ? [figurePart(figure, width)] : null;
+  };
+}
+
+function stacked(top: Part, bottom: Part, gap: number): Part {
+  const width = Math.max(top.width, bottom.width);
+  const centered = (part: Part, y: number) => group((width - part.width) / 2, y, part.draw());
+  const below = top.height + gap;
+  return {
+    width,
+    height: bottom.height > 0 ? below + bottom.height : top.height,
+    draw: () => [centered(top, 0), centered(bottom, below)],
+  };
+}
+
+function sideBySide(left: Part, right: Part, gap: number): Part {
+  return {
+    width: left.width + gap + right.width,
+    height: Math.max(left.height, right.height),
+    draw: () => [...left.draw(), group(left.width + gap, 0, right.draw())],
+  };
+}
+
+interface Arrangement {
+  figureWidth: number;
+  part: Part;
+}
+
+function arrangements(figure: Figure, list: List, size: number, area: Size, style: Style): Arrangement[] {
+  const gap = size * 1.4;
+  const below = setList(list, size, area.width, style).whole;
+  const spare = area.height - below.height - gap;
+  const above = figurePart(figure, widthWithin(figure, { width: area.width, height: spare }));
+  const found = [
+    {
+      figureWidth: above.width,
+      part: stacked(above, below, gap + Math.min(gap, (spare - above.height) / 3)),
+    },
+  ];
+  if (area.width < area.height * figure.aspect * 1.1) return found;
+  for (const share of LIST_SHARES_BESIDE) {
+    const left = figurePart(figure, widthWithin(figure, { ...area, width: area.width * (1 - share) - gap }));
+    const beside = setList(list, size, area.width - left.width - gap, style);
+    if (beside.whole.height > area.height || beside.breaksWords) continue;
+    return [{ figureWidth: left.width, part: sideBySide(left, beside.whole, gap) }, ...found];
+  }
+  return found;
+}
+
+function typeSizes(list: List, area: Size, style: Style): number[] {
+  const least = Math.max(style.smallestType, SMALLEST_EASY_LIST_TYPE);
+  const usual = Math.min(list.kind === 'words' ? 14 : 12, Math.max(10, Math.round(area.width / 32)));
+  const most = style.largePrint ? least + 2 : usual;
+  return Array.from({ length: most - least + 1 }, (_, smaller) => most - smaller);
+}
+
+/** The figure as large as the page allows, with its list beneath, beside, or running on to more pages. */
+export function figureWithList(figure: Figure, list: List, style: Style): Block {
+  return (area, overflow) => {
+    const largest = widthWithin(figure, area);
+    if (largest < figure.minWidth) return null;
+    const sizes = typeSizes(list, area, style);
+    let best: Arrangement | undefined;
+    for (const [shrunk, size] of sizes.entries()) {
+      for (const arrangement of arrangements(figure, list, size, area, style)) {
+        if (!best || arrangement.figureWidth > best.figureWidth + 0.01) best = arrangement;
+      }
+      // The smaller the type gets, the more the figure gives way too.
+      const share = GENEROUS - ((GENEROUS - CRAMPED) * shrunk) / (sizes.length - 1);
+      if (best && best.figureWidth >= Math.max(figure.minWidth, largest * share)) return [best.part];
+    }
+    if (!overflow) return null;
+    const size = sizes[Math.floor(sizes.length / 2)];
+    const gap = size * 1.4;
+    const whole = figurePart(figure, largest);
+    const rest = setList(list, size, area.width, style);
+    // A list that one page holds is easier to use in one piece.
+    const room = rest.whole.height <= overflow.height ? 0 : area.height - whole.height - gap;
+    const parts = rest.flow(room, overflow.height);
+    return parts && [parts.length > 0 ? stacked(whole, parts[0], gap) : whole, ...parts.slice(1)];
+  };
+}

@@ -1,0 +1,12 @@
+import type { Tool } from './tool';
+import { wordSearchTool } from './wordsearch/tool';
+
+export const TOOLS: readonly Tool[] = [wordSearchTool];
+
+export const findTool = (id: unknown): Tool | undefined => TOOLS.find((tool) => tool.id === id);
+
+export function toolOf(project: { tool: string }): Tool {
+  const tool = findTool(project.tool);
+  if (!tool) throw new Error(`There is no tool “${project.tool}”.`);
+  return tool;
+}

@@ -1,0 +1,50 @@
+import type { Schema } from 'yup';
+import type { Job } from '../core/job';
+import type { Printout } from '../page/block';
+import type { Style, StyleSettings } from '../page/style';
+
+/** What every payload holds. A tool adds its own settings, and the fields of its finished puzzle. */
+export interface BasePayload extends StyleSettings {
+  title: string;
+  seed: number;
+}
+
+/** Something that the user should know of a finished puzzle, with changes that may put it right. */
+export interface Warning<Payload> {
+  message: string;
+  remedies: { label: string; change: Partial<Payload> }[];
+}
+
+export interface Report<Payload> {
+  summary: string;
+  warnings: Warning<Payload>[];
+}
+
+/**
+ * One kind of puzzle. Undo, saving, pagination, solutions and export are written once, against this.
+ * The members are methods so that a registry can hold tools of different payloads.
+ */
+export interface Tool<Payload extends BasePayload = BasePayload> {
+  /** Stored in projects. */
+  id: string;
+  name: string;
+  defaults: Payload;
+  /** Settings for "Try an example". */
+  example: Partial<Payload>;
+  /** The puzzle's fields as they are before it is generated. */
+  blank: Partial<Payload>;
+  /** The only validation: the shape of a payload, and the tests made with `rule`. */
+  schema: Schema;
+  /** The settings that the puzzle is made from, the seed aside. A change to them clears the puzzle. */
+  recipe(payload: Payload): unknown;
+  isGenerated(payload: Payload): boolean;
+  generate(payload: Payload): Job<Payload>;
+  /**
+   * The puzzle's faults, found without the generator's code. Standards that may rise in a later release,
+   * such as the blocked words, apply only to a `new` puzzle, so that a stored one always prints.
+   */
+  verify(payload: Payload, age: 'new' | 'stored'): string[];
+  report(payload: Payload): Report<Payload>;
+  /** Also lays out a payload that is not generated yet, as an empty form of the page. */
+  layout(payload: Payload, style: Style): Printout;
+}

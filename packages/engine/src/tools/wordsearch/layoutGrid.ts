@@ -1,0 +1,75 @@
+import { drawCells, tightestFit } from '../../page/cells';
+import type { Figure } from '../../page/figure';
+import { BLACK, group, type Item } from '../../page/model';
+import { capsule, HAIRLINE, joined, stroked } from '../../page/shapes';
+import { SMALLEST_TYPE, type Style } from '../../page/style';
+import { frameDepth } from '../../page/themes';
+import { lowerCaseLetter } from '../../words/spelling';
+import type { WordSearchPayload } from './settings';
+
+const FILL_GRAY = '#8c8c8c';
+const EMPTY_CELL = '·';
+/** The height of a capital, as a share of its cell, where there is room to choose. */
+const EASY_CAPITAL = 0.43;
+/** Space between the frame and the outer cells, in cells. */
+const PADDING = 0.18;
+const LARGEST_CELL = 54;
+const CAPSULE_RADIUS = 0.41;
+
+export function gridFigure(payload: WordSearchPayload, side: 'puzzle' | 'answer', style: Style): Figure {
+  const { grid, gridSize, placements, upperCase } = payload;
+  const capitals = grid ?? Array.from({ length: gridSize }, () => Array<string>(gridSize).fill(EMPTY_CELL));
+  const rows = upperCase ? capitals : capitals.map((row) => row.map(lowerCaseLetter));
+  // With the widest and deepest usual letters, so that whether a size fits does not hang on the seed.
+  const letters = [...new Set((upperCase ? 'WQ' : 'mjl') + rows.map((row) => row.join('')).join(''))].join(
+    '',
+  );
+  // One face for all: a letter in another font would give its word away.
+  const face = style[side === 'answer' ? 'regular' : style.theme.gridWeight].covering(letters);
+  const foundFace = side === 'answer' ? style.bold.covering(letters) : face;
+  const tightest = tightestFit(foundFace, letters);
+  const smallest = side === 'answer' ? SMALLEST_TYPE : style.smallestType;
+  const cellsAcross = gridSize + 2 * PADDING;
+  const leastInner = (smallest / tightest) * cellsAcross;
+
+  function draw(width: number): Item[] {
+    const cell = (width - 2 * frameDepth(width)) / cellsAcross;
+    const inset = (width - cell * gridSize) / 2;
+    const easy = Math.min(tightest, (EASY_CAPITAL / face.capHeight) * (upperCase ? 1 : 1.1));
+    const size = Math.max(smallest, cell * easy);
+    const body = upperCase ? face.capHeight : face.xHeight * 1.1;
+    const type = { face, size, cell, body, color: grid ? BLACK : FILL_GRAY };
+    const framed = (items: Item[]) => [...style.theme.frame(width, width), group(inset, inset, items)];
+    if (side === 'puzzle') return framed(drawCells(rows, type));
+
+    const fill = rows.map((row) => [...row]);
+    const found = rows.map((row) => row.map(() => ''));
+    const capsules = placements.map(({ word, row, col, dr, dc }) => {
+      for (let at = 0; at < word.length; at++) {
+        found[row + at * dr][col + at * dc] = rows[row + at * dr][col + at * dc];
+        fill[row + at * dr][col + at * dc] = '';
+      }
+      const last = word.length - 1;
+      const center = (index: number) => (index + 0.5) * cell;
+      return capsule(
+        center(col),
+        center(row),
+        center(col + last * dc),
+        center(row + last * dr),
+        cell * CAPSULE_RADIUS,
+      );
+    });
+    return framed([
+      ...drawCells(fill, { ...type, color: FILL_GRAY }),
+      ...drawCells(found, { ...type, face: foundFace }),
+      stroked(joined(capsules), Math.max(HAIRLINE, cell / 30)),
+    ]);
+  }
+
+  return {
+    aspect: 1,
+    minWidth: leastInner + 2 * frameDepth(leastInner * 1.1),
+    maxWidth: LARGEST_CELL * cellsAcross,
+    draw,
+  };
+}

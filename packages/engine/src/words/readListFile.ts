@@ -1,0 +1,57 @@
+import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding-lite.js';
+import { unzipSync, zipSync } from 'fflate';
+import { detect } from 'jschardet';
+import { readSheet } from 'read-excel-file/universal';
+import { UserError } from '../core/errors';
+import { listOfTable, readList, type WordList } from './readList';
+
+const LARGEST_FILE_MB = 4;
+const LARGEST_UNPACKED_MB = 40;
+
+const NOT_A_LIST = 'This file is not a word list. Use a .txt, .csv, .tsv or .xlsx file, or paste the words.';
+
+async function readWorkbook(bytes: Uint8Array): Promise<WordList> {
+  let unpacked = 0;
+  let cells: unknown[][];
+  try {
+    const parts = unzipSync(bytes, {
+      filter({ originalSize }) {
+        if ((unpacked += originalSize) <= LARGEST_UNPACKED_MB * 2 ** 20) return true;
+        throw new UserError(
+          `This workbook unpacks to over ${LARGEST_UNPACKED_MB} MB. Copy the list into a new one.`,
+        );
+      },
+    });
+    // Stored, not compressed: to unpack a large sheet itself, the reader wants a Worker, which a phone lacks.
+    cells = await readSheet(new Uint8Array(zipSync(parts, { level: 0 })).buffer);
+  } catch (error) {
+    throw error instanceof UserError
+      ? error
+      : new UserError('This workbook cannot be read. Save it again as .xlsx or .csv.');
+  }
+  const rows = cells.map((row, at) => ({ line: at + 1, cells: row.map((cell) => String(cell ?? '')) }));
+  return listOfTable({ rows, looseDelimiter: '' });
+}
+
+/** `encoding` in the result is the one used, and `null` for a workbook. */
+export async function readListFile(
+  bytes: Uint8Array,
+  options: { name: string; encoding?: string },
+): Promise<WordList & { encoding: string | null }> {
+  if (bytes.length > LARGEST_FILE_MB * 2 ** 20)
+    throw new UserError(`A list may be up to ${LARGEST_FILE_MB} MB.`);
+  if (/\.xlsx$/i.test(options.name)) return { ...(await readWorkbook(bytes)), encoding: null };
+  if (/\.(pdf|rtf|docx?|xls|ods|odt|pages|numbers|json|html?)$/i.test(options.name))
+    throw new UserError(NOT_A_LIST);
+  const label =
+    options.encoding ?? detect(bytes, { detectEncodings: ['UTF-8', 'windows-1252'] }).encoding ?? 'utf-8';
+  const encoding = normalizeEncoding(label);
+  let text: string;
+  try {
+    text = legacyHookDecode(bytes, label);
+  } catch {
+    throw new UserError(`The encoding “${label}” is not supported. Use one such as utf-8 or windows-1250.`);
+  }
+  if (text.includes('\u0000')) throw new UserError(NOT_A_LIST);
+  return { ...readList(text), encoding };
+}

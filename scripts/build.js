@@ -1,0 +1,7 @@
+import { buildAll } from './builds.js';
+import { install, main } from './lib.js';
+
+main(async () => {
+  await install();
+  await buildAll();
+});
