@@ -2,9 +2,16 @@ import { cpSync, mkdirSync, readdirSync, rmSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { basename, join } from 'node:path';
 import { app, EXPO_OFFLINE, root, run, whenStale } from './lib.js';
+import { NODE_BUNDLE } from './nodeBundle.js';
 
 const dist = join(root, 'dist');
-const SHARED_INPUTS = ['package.json', 'package-lock.json', 'scripts/builds.js', 'packages/engine'];
+const SHARED_INPUTS = [
+  'package.json',
+  'package-lock.json',
+  'scripts/builds.js',
+  'scripts/nodeBundle.js',
+  'packages/engine',
+];
 const resolve = createRequire(import.meta.url).resolve;
 
 async function fontFiles(esbuild) {
@@ -33,19 +40,11 @@ export const buildCommand = () =>
     await esbuild.build({
       entryPoints: { 'puzzle-book': join(root, 'apps/cli/src/main.ts') },
       outdir: dist,
-      bundle: true,
+      ...NODE_BUNDLE,
       splitting: true,
       minifySyntax: true,
       minifyWhitespace: true,
-      platform: 'node',
-      format: 'esm',
-      target: 'node20',
       logLevel: 'error',
-      // The CommonJS packages in the bundle expect `require` and `__dirname`.
-      define: { __dirname: 'import.meta.dirname' },
-      banner: {
-        js: "#!/usr/bin/env node\nimport { createRequire as createBundleRequire } from 'node:module';\nconst require = createBundleRequire(import.meta.url);",
-      },
     });
     mkdirSync(join(dist, 'fonts'), { recursive: true });
     for (const file of await fontFiles(esbuild)) cpSync(file, join(dist, 'fonts', basename(file)));

@@ -3,13 +3,14 @@ import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
-import { basename, dirname, join } from 'node:path';
+import { basename, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import babel from '@babel/core';
 import { build, transform } from 'esbuild';
+import { root } from '../scripts/lib.js';
+import { NODE_BUNDLE } from '../scripts/nodeBundle.js';
 
-const root = join(dirname(fileURLToPath(import.meta.url)), '..');
 const cache = join(root, '.cache/vm');
 const RESULT = 'result:';
 const HERMES_BUILDS = {
@@ -32,11 +33,7 @@ const VMS = {
     program: process.execPath,
     flags: [],
     prelude: '',
-    bundle: {
-      platform: 'node',
-      format: 'esm',
-      banner: { js: "const require = (await import('node:module')).createRequire(import.meta.url);" },
-    },
+    bundle: NODE_BUNDLE,
     lower: async (code) => code,
   },
   hermes: {

@@ -16,6 +16,7 @@ const inlineIcons = ({ types }) => ({
 });
 
 module.exports = (api) => {
-  api.cache(true);
-  return { presets: ['babel-preset-expo'], plugins: [inlineIcons] };
+  // Jest cannot run import() as it is.
+  const forTests = api.env('test') ? ['@babel/plugin-transform-dynamic-import'] : [];
+  return { presets: ['babel-preset-expo'], plugins: [inlineIcons, ...forTests] };
 };

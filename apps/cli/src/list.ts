@@ -4,7 +4,6 @@ import { UserError } from '@puzzle-book/engine/core/errors';
 import { keepsAccentsByDefault } from '@puzzle-book/engine/core/language';
 import { MOST_WORDS_HELD } from '@puzzle-book/engine/tools/wordList';
 import { mergeEntries } from '@puzzle-book/engine/words/entries';
-import { readListFile } from '@puzzle-book/engine/words/readListFile';
 import type { Command } from 'commander';
 import type { Locate } from './deliver';
 import { concerning, readInput } from './disk';
@@ -24,6 +23,8 @@ export const listCommand = (name: string): Command =>
 
 export async function loadList(path: string, flags: ListFlags) {
   const { language = 'en', keepAccents = keepsAccentsByDefault(language), encoding } = flags;
+  // Half of the command's code, which the commands without a list need not load.
+  const { readListFile } = await import('@puzzle-book/engine/words/readListFile');
   const list = await concerning(path, () => readListFile(readInput(path), { name: path, encoding }));
   const { entries, repeats } = mergeEntries([], list.entries, { language, keepAccents });
   if (entries.length > MOST_WORDS_HELD) {

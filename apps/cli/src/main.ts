@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { UserError } from '@puzzle-book/engine/core/errors';
 import { Command } from 'commander';
 import { version } from '../../../package.json';

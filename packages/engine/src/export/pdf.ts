@@ -27,7 +27,8 @@ function embed(document: PDFDocument, face: Face): PdfFont & { reference: unknow
 export function* writePdf(pages: readonly Page[], sink: Sink): Job<void> {
   const document = new PDFDocument({ autoFirstPage: false, font: null });
   // No author, dates or program name: the file says nothing of the user, and KDP wants no metadata.
-  document.info = {};
+  // pdfkit reads the date as it ends, but writes only the properties that it can enumerate.
+  document.info = Object.defineProperty({}, 'CreationDate', { value: document.info.CreationDate });
   const chunks: Uint8Array[] = [];
   document.on('data', (chunk) => chunks.push(chunk));
   const ended = new Promise<void>((resolve) => document.on('end', resolve));

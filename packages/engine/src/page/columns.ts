@@ -26,8 +26,9 @@ export function fillColumns<R extends Row>(rows: readonly R[], count: number, he
 export const countOf = (columns: readonly Row[][]): number =>
   columns.reduce((sum, column) => sum + column.length, 0);
 
-/** The shortest columns that hold every row. */
+/** The shortest columns that hold every row. 17 rows in four make 5, 4, 4, 4, not 5, 5, 5, 2. */
 export function balanceColumns<R extends Row>(rows: readonly R[], count: number): R[][] {
+  if (rows.length === 0) return [];
   let enough = heightOf(rows);
   let tooShort = enough / count - 1;
   while (enough - tooShort > 0.5) {
@@ -35,5 +36,6 @@ export function balanceColumns<R extends Row>(rows: readonly R[], count: number)
     if (countOf(fillColumns(rows, count, middle)) === rows.length) enough = middle;
     else tooShort = middle;
   }
-  return fillColumns(rows, count, enough);
+  const [first] = fillColumns(rows, 1, enough);
+  return [first, ...balanceColumns(rows.slice(first.length), count - 1)];
 }

@@ -11,6 +11,7 @@ import { Button, IconButton } from '../../ui/Button';
 import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Header, Scroller } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
 import { useIsWide, usePalette } from '../../ui/theme';
 import { ActionBar } from './ActionBar';
 import { useListImport } from './ListImport';
@@ -112,13 +113,13 @@ export function Editor(props: EditorProps) {
         ) : (
           <IconButton icon={mdiFileCogOutline} label="Page setup" onPress={openPageSetup} />
         )}
-        <Button
-          kind="link"
-          label={saved ? 'Saved' : 'Save'}
-          disabled={saved}
-          onPress={actions.save}
-          style={{ minWidth: 56 }}
-        />
+        {saved ? (
+          <Text role="status" tone="secondary" style={{ minWidth: 56, textAlign: 'center' }}>
+            Saved
+          </Text>
+        ) : (
+          <Button kind="link" label="Save" onPress={actions.save} style={{ minWidth: 56 }} />
+        )}
       </Header>
       {wide ? (
         <Row grow gap={0} style={{ alignItems: 'stretch', borderTopWidth: 1, borderColor: palette.hairline }}>

@@ -87,6 +87,7 @@ export function Preview({ session, project, summary, onPageSetup }: Props) {
   return (
     <Column grow gap={0} style={[desk, { paddingTop: 12 }]}>
       <View
+        testID="desk"
         style={{ flex: 1, alignItems: 'center', justifyContent: 'center' }}
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
       >

@@ -17,15 +17,17 @@ import {
 import type { FindStrays } from './strays';
 
 /** About two seconds on Hermes. */
-const WORK_LIMIT = 13_000_000;
+const WORK_LIMIT = 20_000_000;
 const WORK_PER_YIELD = 100_000;
+/** A long word can get shut out for good, so the search starts afresh now and then. */
+const WORK_PER_START = 4_000_000;
 /** Letters to cells, up to which words are spread out. */
 const ROOMY = 0.7;
 const SLOTS_TRIED = { spread: 48, packed: 160 };
-const CLASH_COST = 1;
-const MISSING_COST = 2;
-const MISSING_LETTER_COST = 1;
-const TEMPERATURE = 1.5;
+const CLASH_COST = 0.5;
+const MISSING_COST = 1;
+const MISSING_LETTER_COST = 1.5;
+const TEMPERATURE = 1;
 
 /** The best of a sample of the slots found, or `NOWHERE` if none can be used. */
 function bestSlot(
@@ -142,11 +144,26 @@ export function* arrange(board: Board, findStrays: FindStrays, random: Random): 
   }
 
   const roomy = words.reduce((sum, word) => sum + word.length, 0) <= ROOMY * size * size;
-  for (const word of longestFirst) (roomy ? spread : pack)(board, word, random);
-  liftStrays();
-  let absent = missing();
-  let best = { slots: slots.slice(), absent: absent.length };
+  const lay = roomy ? spread : pack;
   const before = slots.slice();
+  let best = { slots: slots.slice(), absent: words.length };
+  let absent = longestFirst;
+
+  /** The missing words. A state becomes the best only once it is free of strays. */
+  function takeStock(): number[] {
+    const stillMissing = missing();
+    if (stillMissing.length >= best.absent) return stillMissing;
+    liftStrays();
+    const clean = missing();
+    if (clean.length < best.absent) best = { slots: slots.slice(), absent: clean.length };
+    return clean;
+  }
+
+  function startAfresh() {
+    for (const word of longestFirst) lift(board, word);
+    for (const word of longestFirst) lay(board, word, random);
+    absent = takeStock();
+  }
 
   function improve() {
     const energyBefore = energy(absent);
@@ -157,14 +174,9 @@ export function* arrange(board: Board, findStrays: FindStrays, random: Random): 
     for (const word of missing()) {
       // Of the words that were missing already, a few are enough to try.
       const worthTrying = before[word] !== NOWHERE || random.below(absent.length) < 3;
-      if (worthTrying) (roomy ? spread : pack)(board, word, random);
+      if (worthTrying) lay(board, word, random);
     }
-    let after = missing();
-    if (after.length < best.absent) {
-      liftStrays();
-      after = missing();
-      if (after.length < best.absent) best = { slots: slots.slice(), absent: after.length };
-    }
+    const after = takeStock();
     // A polynomial in place of exp, whose last bits differ between JavaScript engines.
     const rise = Math.max(0, energy(after) - energyBefore) / TEMPERATURE / 4 + 1;
     if (random.fraction() * rise * rise * rise * rise < 1) absent = after;
@@ -172,7 +184,11 @@ export function* arrange(board: Board, findStrays: FindStrays, random: Random): 
     board.work += 8 * words.length + (roomy ? size * size : 0);
   }
 
-  while (best.absent > 0 && board.work < WORK_LIMIT) {
+  for (let starts = 0; best.absent > 0 && board.work < WORK_LIMIT;) {
+    if (board.work >= starts * WORK_PER_START) {
+      startAfresh();
+      starts++;
+    }
     for (const pause = board.work + WORK_PER_YIELD; best.absent > 0 && board.work < pause;) improve();
     yield Math.min(1, board.work / WORK_LIMIT);
   }

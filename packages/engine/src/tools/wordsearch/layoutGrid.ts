@@ -14,7 +14,8 @@ const EASY_CAPITAL = 0.43;
 /** Space between the frame and the outer cells, in cells. */
 const PADDING = 0.18;
 const LARGEST_CELL = 54;
-const CAPSULE_RADIUS = 0.41;
+/** In cells. Diagonals lie closer together than rows, and neighbors' outlines should not cross. */
+const CAPSULE_RADIUS = { straight: 0.41, diagonal: 0.345 };
 
 export function gridFigure(payload: WordSearchPayload, side: 'puzzle' | 'answer', style: Style): Figure {
   const { grid, gridSize, placements, upperCase } = payload;
@@ -56,7 +57,7 @@ export function gridFigure(payload: WordSearchPayload, side: 'puzzle' | 'answer'
         center(row),
         center(col + last * dc),
         center(row + last * dr),
-        cell * CAPSULE_RADIUS,
+        cell * CAPSULE_RADIUS[dr !== 0 && dc !== 0 ? 'diagonal' : 'straight'],
       );
     });
     return framed([

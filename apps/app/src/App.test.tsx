@@ -1,0 +1,101 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { printAsync } from 'expo-print';
+import { isAvailableAsync, shareAsync } from 'expo-sharing';
+import { strFromU8, strToU8 } from 'fflate';
+import { App } from './App';
+import { library } from './library';
+import { disk } from './testing/fileSystem';
+
+configure({ asyncUtilTimeout: 60_000 });
+
+const tap = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+
+async function makePuzzle() {
+  await render(<App />);
+  await tap('Word Search');
+  await tap('Try an example');
+  await tap('Generate');
+  await screen.findByText(/16 of 16 words placed/);
+}
+
+beforeEach(async () => {
+  disk.freeBytes = Infinity;
+  // Past the pause after which the last test's draft is written.
+  await new Promise((resolve) => setTimeout(resolve, 400));
+  await library.listDrafts();
+  disk.files.clear();
+  await AsyncStorage.clear();
+  jest.mocked(isAvailableAsync).mockResolvedValue(true);
+});
+
+test('a puzzle is exported to the share sheet and the printer, and is listed after a restart', async () => {
+  await makePuzzle();
+  await tap('Export');
+  await tap('Export PDF');
+  await screen.findByText('Exported Baking Day.pdf.');
+  const [uri, options] = shareAsync.mock.lastCall;
+  expect(options).toMatchObject({ mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  expect(strFromU8(disk.files.get(uri), true)).toMatch(/^%PDF-[^]*%%EOF\n$/);
+  await tap('Print Baking Day.pdf');
+  await waitFor(() => expect(printAsync).toHaveBeenCalledWith({ uri }));
+
+  await screen.unmount();
+  await AsyncStorage.clear();
+  await render(<App />);
+  await tap(/^Open Baking Day/);
+  expect(await screen.findByText(/16 of 16 words placed/)).toBeOnTheScreen();
+  expect(await AsyncStorage.getItem('projects')).toContain('Baking Day');
+});
+
+test('where sharing is unavailable, the saved path is shown', async () => {
+  jest.mocked(isAvailableAsync).mockResolvedValue(false);
+  await makePuzzle();
+  await tap('Export');
+  await tap('Export PDF');
+  expect(
+    await screen.findByText(/^Saved to \/documents\/library\/exported\/.*\/Baking Day\.pdf$/),
+  ).toBeOnTheScreen();
+});
+
+test('a full disk gives a message, and the work can be saved once there is room', async () => {
+  await makePuzzle();
+  disk.freeBytes = 0;
+  await tap('Save');
+  await screen.findByText(/^There is not enough free space/);
+  disk.freeBytes = Infinity;
+  await tap('Save');
+  await screen.findByText('Saved');
+  expect((await library.listProjects()).rows).toMatchObject([{ name: 'Baking Day' }]);
+});
+
+test('Home offers unsaved work back after a kill', async () => {
+  await makePuzzle();
+  await waitFor(async () => expect((await library.listDrafts())[0].project.payload.grid).not.toBeNull());
+  await screen.unmount();
+  await render(<App />);
+  await tap('Continue');
+  expect(await screen.findByText(/16 of 16 words placed/)).toBeOnTheScreen();
+});
+
+test('an imported list is added, with its bad line named', async () => {
+  disk.files.set('file:///cache/list.txt', strToU8('Planet\nApollo 11\nComet'));
+  jest
+    .mocked(getDocumentAsync)
+    .mockResolvedValue({ assets: [{ name: 'list.txt', size: 22, uri: 'file:///cache/list.txt' }] });
+  await render(<App />);
+  await tap('Word Search');
+  await tap('Import a file');
+  await tap('Add 3 words');
+  expect(await screen.findByText('Line 2: Letters only')).toBeOnTheScreen();
+});
+
+test('the preview draws through the phone’s canvas', async () => {
+  await makePuzzle();
+  await fireEvent(screen.getByTestId('desk'), 'layout', {
+    nativeEvent: { layout: { width: 300, height: 300 } },
+  });
+  await tap('Zoom in on page 1 of 2');
+  expect(await screen.findByRole('heading', { name: 'Page 1 of 2' })).toBeOnTheScreen();
+});

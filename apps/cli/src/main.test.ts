@@ -1,0 +1,115 @@
+// Runs the built command.
+import { spawnSync } from 'node:child_process';
+import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { gridIn, inkShare, largestDifference, readPdf } from '@puzzle-book/engine/export/testing/readPdf';
+import { PNG } from 'pngjs';
+import { afterEach, beforeEach, expect, test } from 'vitest';
+
+const COMMAND = join(import.meta.dirname, '../../../dist/puzzle-book.js');
+let folder;
+const at = (name) => join(folder, name);
+const run = (line, ...more) =>
+  spawnSync(process.execPath, [COMMAND, ...line.split(' '), ...more], { cwd: folder, encoding: 'utf8' });
+const png = (name) => PNG.sync.read(readFileSync(at(name)));
+
+beforeEach(() => {
+  folder = mkdtempSync(join(tmpdir(), 'puzzle-book-'));
+  writeFileSync(at('list.txt'), 'Planet\nIce giant\nComet\nCafé\nЖук');
+});
+afterEach(() => rmSync(folder, { recursive: true }));
+
+test('a puzzle and its answer on 6×9 are two pages, with fonts embedded, the title as typed and no metadata', () => {
+  const title = 'Tj) \\ <b> ${x} & “q”';
+  expect(run('wordsearch list.txt --page 6x9 -o a.pdf --title', title).status).toBe(0);
+  const pdf = readPdf(at('a.pdf'));
+  expect(pdf.sizes).toEqual([
+    [432, 648],
+    [432, 648],
+  ]);
+  expect(pdf.text(1).replace(/ +/g, ' ')).toContain(title);
+  expect(pdf.text(1)).toMatch(/Café[^]*Жук/);
+  expect(pdf.fonts.length).toBeGreaterThan(1);
+  for (const font of pdf.fonts) expect(font).toMatch(/yes +yes +yes/);
+  expect(pdf.info).not.toMatch(/Producer|Creat/);
+  expect(inkShare(pdf.image(1, 72))).toBeGreaterThan(0.02);
+});
+
+test.each(['classic', 'bold', 'rounded', 'minimal'])(
+  'the %s PDF, rendered, matches the PNG of the same page',
+  (theme) => {
+    for (const name of ['a.pdf', 'a.png'])
+      run(`wordsearch list.txt --seed 3 --title Sky --theme ${theme} -o ${name}`);
+    const pdf = readPdf(at('a.pdf'));
+    for (const page of [1, 2])
+      expect(largestDifference(pdf.image(page, 300), png(`a-${page}.png`), 300)).toBeLessThan(0.04);
+    // The measure does tell pages apart.
+    expect(largestDifference(pdf.image(1, 300), png('a-2.png'), 300)).toBeGreaterThan(0.1);
+  },
+);
+
+test('an A4 PNG has its nearest pixel size, and carries its dpi', () => {
+  run('wordsearch list.txt --page a4 --solutions none -o a.png');
+  const bytes = readFileSync(at('a.png'));
+  expect(png('a.png')).toMatchObject({ width: 2480, height: 3508 });
+  expect(bytes.readUInt32BE(bytes.indexOf('pHYs') + 4)).toBe(11811);
+});
+
+test('a project prints again with the same grid, restyled, and its answers apart', () => {
+  run('wordsearch list.txt --size 10 --directions horizontal,vertical -o p.json');
+  const { tool, payload } = JSON.parse(readFileSync(at('p.json'), 'utf8'));
+  expect([tool, payload.directions, payload.unplaced]).toEqual([
+    'wordsearch',
+    ['horizontal', 'vertical'],
+    [],
+  ]);
+  expect(run('export p.json --theme minimal --landscape --solutions separate').status).toBe(0);
+  expect(
+    gridIn(
+      readPdf(at('p.pdf'))
+        .text(1)
+        .replace(/ {2,}[^\s]\p{Ll}.*$/gmu, ''),
+      10,
+    ),
+  ).toEqual(payload.grid.map((row) => row.join('')));
+  expect(readPdf(at('p-answers.pdf')).sizes).toEqual([[792, 612]]);
+});
+
+test('words that do not fit are a warning, not a failure', () => {
+  writeFileSync(
+    at('list.txt'),
+    'Apartments Background Calculator Dictionary Everything Friendship Generation Helicopter Importance Journalist Kingfisher'.replaceAll(
+      ' ',
+      '\n',
+    ),
+  );
+  const { status, stderr, stdout } = run('wordsearch list.txt --size 10 --directions horizontal');
+  expect([status, stdout]).toEqual([0, '']);
+  expect(stderr).toMatch(/warning: 1 word did not fit: \w{10}\. Use 12×12/);
+});
+
+test.each([
+  ['wordsearch bad.txt --size 10 -o a.pdf', 'bad.txt, line 2, “Apollo 11”: Letters only'],
+  ['wordsearch bad.txt --size 10 -o a.pdf', 'line 3, “Extraordinary”: Longer than the grid'],
+  ['wordsearch nothing.txt -o a.pdf', 'nothing.txt: no such file'],
+  ['wordsearch list.txt --size 11 -o a.pdf', 'Use one of: 10, 12'],
+  ['wordsearch list.txt --margin 4 -o a.pdf', 'from 5 to 30'],
+  ['wordsearch list.txt --title 猫 -o a.pdf', '--title: The fonts cannot print'],
+  ['wordsearch list.txt --size 25 --large-print --page 6x9 -o a.pdf', 'turn off large print'],
+  ['wordsearch list.txt --solutions separate -o a.pdf', 'a-answers.pdf: That is a folder'],
+  ['wordsearch list.txt -o missing/a.pdf', 'no such file'],
+  ['wordsearch list.txt -o a.docx', 'must end in'],
+  ['export list.txt -o a.pdf', 'list.txt: It is damaged, or is not a project file'],
+  ['wordserach', 'There is no command'],
+])('%s says “%s”, and leaves the folder as it was', (line, message) => {
+  writeFileSync(at('bad.txt'), 'Planet\nApollo 11\nExtraordinary\nComet');
+  writeFileSync(at('a.pdf'), 'older');
+  mkdirSync(at('a-answers.pdf'));
+  const before = readdirSync(folder);
+  const { status, stderr } = run(line);
+  expect(status).toBe(1);
+  expect(stderr).toContain(message);
+  expect(stderr).not.toMatch(/\n +at /);
+  expect([readdirSync(folder), readFileSync(at('a.pdf'), 'utf8')]).toEqual([before, 'older']);
+});

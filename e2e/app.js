@@ -1,0 +1,79 @@
+// What the browser tests do, in a user's words.
+import { expect, test as base } from '@playwright/test';
+
+export const TEN_WORDS = 'Mercury Venus Earth Mars Jupiter Saturn Uranus Neptune Comet Orbit'.split(' ');
+
+export function drive(page) {
+  const control = (name, role = 'button') => page.getByRole(role, { name, exact: true });
+  const app = {
+    page,
+    control,
+    tap: (name, role) => control(name, role).click(),
+    see: (text) => expect(page.getByText(text).locator('visible=true').first()).toBeVisible(),
+    box: control('Type or paste words', 'textbox'),
+    rows: page.getByRole('button', { name: /^Open / }),
+    async choose(tab, ...options) {
+      await app.tap(tab, 'tab');
+      for (const option of options) await app.tap(option, 'radio');
+    },
+    async setTitle(title) {
+      await app.tap('Style', 'tab');
+      await control('Title', 'textbox').fill(title);
+    },
+    async start() {
+      await page.goto('/');
+      await app.tap('New project');
+      await app.tap('Word Search');
+      await expect(app.box).toBeVisible();
+    },
+    async make(title) {
+      await app.start();
+      await app.box.fill(TEN_WORDS.join('\n'));
+      await app.setTitle(title);
+      await app.tap('Generate');
+      await app.see('10 of 10 words placed');
+    },
+    async save() {
+      await app.tap('Save');
+      await app.see(/^Saved$/);
+    },
+    async download(button) {
+      const [download] = await Promise.all([page.waitForEvent('download'), app.tap(button)]);
+      return { name: download.suggestedFilename(), path: await download.path() };
+    },
+    /** The browser's storage: each file's path with its text. */
+    stored: () =>
+      page.evaluate(async () => {
+        const done = (request) =>
+          new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+        const store = (await done(indexedDB.open('puzzle-book-creator')))
+          .transaction('pieces')
+          .objectStore('pieces');
+        const [keys, values] = await Promise.all([done(store.getAllKeys()), done(store.getAll())]);
+        return keys.map(([path], at) => ({
+          path,
+          text: path.endsWith('.json') ? new TextDecoder().decode(values[at]) : '',
+        }));
+      }),
+    records: async (folder) =>
+      (await app.stored())
+        .filter(({ path }) => path.startsWith(`${folder}/`))
+        .map(({ text }) => JSON.parse(text)),
+  };
+  return app;
+}
+
+/** Every test also fails on an uncaught error, or on a request to any other address. */
+export const test = base.extend({
+  app: async ({ page, baseURL }, use) => {
+    const faults = [];
+    page.on('pageerror', (error) => faults.push(error.message));
+    page.on(
+      'request',
+      (request) =>
+        request.url().includes(baseURL) || /^(data|chrome)/.test(request.url()) || faults.push(request.url()),
+    );
+    await use(drive(page));
+    expect(faults).toEqual([]);
+  },
+});
