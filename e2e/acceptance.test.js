@@ -5,7 +5,7 @@ import { drive, TEN_WORDS, test } from './app.js';
 test('check 1: a fresh install shows “No projects yet” and the tool buttons', async ({ app, page }) => {
   await page.goto('/');
   await app.see('No projects yet');
-  await app.tap('Word Search');
+  await app.tap(/^Word Search: /);
   await expect(app.box).toBeVisible();
 });
 

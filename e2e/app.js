@@ -23,7 +23,7 @@ export function drive(page) {
     async start() {
       await page.goto('/');
       await app.tap('New project');
-      await app.tap('Word Search');
+      await app.tap(/^Word Search: /);
       await expect(app.box).toBeVisible();
     },
     async make(title) {

@@ -43,6 +43,7 @@ const VMS = {
     bundle: {
       platform: 'browser',
       format: 'iife',
+      target: 'es2022',
       plugins: [nativeFiles],
       define: { 'import.meta.url': '""' },
     },

@@ -14,17 +14,21 @@ const tap = async (name, role = 'button') => fireEvent.press(await screen.findBy
 
 async function makePuzzle() {
   await render(<App />);
-  await tap('Word Search');
+  await tap(/^Word Search: /);
   await tap('Try an example');
   await tap('Generate');
   await screen.findByText(/16 of 16 words placed/);
 }
 
+afterEach(async () => {
+  await screen.unmount();
+  // Past the pauses after which drafts are written.
+  await new Promise((resolve) => setTimeout(resolve, 600));
+  await library.listDrafts();
+});
+
 beforeEach(async () => {
   disk.freeBytes = Infinity;
-  // Past the pause after which the last test's draft is written.
-  await new Promise((resolve) => setTimeout(resolve, 400));
-  await library.listDrafts();
   disk.files.clear();
   await AsyncStorage.clear();
   jest.mocked(isAvailableAsync).mockResolvedValue(true);
@@ -85,7 +89,7 @@ test('an imported list is added, with its bad line named', async () => {
     .mocked(getDocumentAsync)
     .mockResolvedValue({ assets: [{ name: 'list.txt', size: 22, uri: 'file:///cache/list.txt' }] });
   await render(<App />);
-  await tap('Word Search');
+  await tap(/^Word Search: /);
   await tap('Import a file');
   await tap('Add 3 words');
   expect(await screen.findByText('Line 2: Letters only')).toBeOnTheScreen();

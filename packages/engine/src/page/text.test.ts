@@ -2,16 +2,17 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { firstUnprintable } from '../core/printable';
 import { balanceColumns } from './columns';
-import { FALLBACK_FAMILY } from './families';
+import { FALLBACK_FAMILY, FAMILY_IDS } from './families';
 import { fonts } from './testing/fonts';
 import { drawText, measure, wrap } from './text';
 
 const style = { face: fonts('libre-baskerville', 'regular'), size: 10 };
 
+const printable = Array.from({ length: 0x10000 }, (_, code) => String.fromCharCode(code)).filter(
+  (each) => !firstUnprintable(each),
+);
+
 test('the fallback font draws every character that is called printable', () => {
-  const printable = Array.from({ length: 0x10000 }, (_, code) => String.fromCharCode(code)).filter(
-    (each) => !firstUnprintable(each),
-  );
   expect(printable.length).toBeGreaterThan(2000);
   for (const weight of ['regular', 'bold']) {
     expect(printable.filter((each) => !fonts(FALLBACK_FAMILY, weight).glyph(each))).toEqual([]);
@@ -22,6 +23,14 @@ test('text is kerned as fontkit kerns the whole word', () => {
   const { advanceWidth } = style.face.font.layout('AVATAR');
   expect(measure('AVATAR', style)).toBeCloseTo(advanceWidth / 100);
   expect(measure('AV', style)).toBeLessThan(measure('A', style) + measure('V', style));
+});
+
+test('every printable character can be set after a letter, in every font', () => {
+  for (const family of FAMILY_IDS) {
+    const face = fonts(family, 'regular');
+    const widths = printable.map((each) => measure(`o${each}T`, { face, size: 10 }));
+    expect(printable.filter((_, at) => !(widths[at] > 5))).toEqual([]);
+  }
 });
 
 test('a word that the font lacks is set whole in the fallback', () => {

@@ -54,6 +54,10 @@ test('a table of several lists is not merged in silence', async () => {
 
 test.each([
   ['Answer', 'Answer'],
+  ['```text\n- **cat**: a pet\n- **dog**: it barks\n```', 'cat=a pet|dog=it barks'],
+  ['Pets\n\ncat – a pet\ndog – it barks', 'cat=a pet|dog=it barks'],
+  ['It purrs when glad\tcat\nIt barks\tdog', 'cat=It purrs when glad|dog=It barks'],
+  ['Word,Clue\ncat,a\tpet\ndog,it barks', 'cat=a pet|dog=it barks'],
   ['cat, dog', 'cat|dog'],
   ['cat, dog; owl\nbee', 'cat|dog|owl|bee'],
   ['cat\tdog\towl', 'cat|dog|owl'],

@@ -120,7 +120,7 @@ function readBare(rows: TableRow[], table: Table): WordList {
   }
   const shortIn = (column: number) =>
     rows.filter(({ cells }) => cells[column] && isShort(cells[column])).length;
-  const clueFirst = shortIn(1) === rows.length && shortIn(0) < rows.length / 2;
+  const clueFirst = shortIn(1) === rows.length && shortIn(0) < rows.length;
   const list = pairsOf(
     rows,
     clueFirst ? { word: 1, clue: 0, last: 1 } : { word: 0, clue: 1, last: 1 },
@@ -131,10 +131,22 @@ function readBare(rows: TableRow[], table: Table): WordList {
   return list;
 }
 
+/** With no header, a title is told by standing alone, with a blank line under it, above rows that are all pairs. */
+function countTitles(rows: TableRow[]): number {
+  const first = rows.findIndex((row) => filled(row).length > 1);
+  const apart = first > 0 && first <= MOST_TITLE_ROWS && rows[first].line > rows[first - 1].line + 1;
+  return apart && rows.length > first + 1 && rows.slice(first).every((row) => filled(row).length === 2)
+    ? first
+    : 0;
+}
+
 export function listOfTable(table: Table): WordList {
   const rows = trimmed(table);
   const header = findHeader(rows);
-  return header >= 0 ? readUnderHeader(rows, header, table) : readBare(rows, table);
+  if (header >= 0) return readUnderHeader(rows, header, table);
+  const titles = rows.slice(0, countTitles(rows));
+  const { entries, notes } = readBare(rows.slice(titles.length), table);
+  return { entries, notes: [...titles.map((row) => `Passed over the title “${filled(row)[0]}”.`), ...notes] };
 }
 
 export function readList(text: string): WordList {

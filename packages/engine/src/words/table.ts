@@ -15,6 +15,8 @@ export interface Table {
 }
 
 const LIST_MARKER = /^[ \u00a0]*(?:\(?\d{1,4}[.)]\s*(?=\D)|[•◦▪●·‣\uf0b7]\s*|[*\-–—]\s+)/;
+/** Code fences and bold marks, which come along when a list is copied from a chat. */
+const MARKDOWN = /^```\w*$|\*\*/g;
 const WORD_CLUE_SEPARATOR = /\s-{1,2}\s|[–—:=]/;
 const QUOTED = /"[^"]*"/g;
 
@@ -39,7 +41,8 @@ function chooseDelimiter(lines: string[]): string | null {
   const tabs = count(bare, (line) => line.trim().includes('\t'));
   const [semicolons, commas] = [';', ','].map((delimiter) => count(bare, (line) => line.includes(delimiter)));
   if (pairs > 0 && pairs >= Math.max(tabs, semicolons, commas)) return null;
-  return tabs > 0 ? '\t' : semicolons > 0 && semicolons >= commas ? ';' : ',';
+  if (tabs > 0 && 2 * tabs >= Math.max(semicolons, commas)) return '\t';
+  return semicolons > 0 && semicolons >= commas ? ';' : ',';
 }
 
 function splitDelimited(lines: string[], delimiter: string): TableRow[] {
@@ -64,7 +67,7 @@ export function readTable(text: string): Table {
   const lines = text
     .replace(/^\ufeff/, '')
     .split(/\r\n|[\n\r\u000b\u2028\u2029]/)
-    .map((line) => line.replace(LIST_MARKER, ''));
+    .map((line) => line.replace(MARKDOWN, '').replace(LIST_MARKER, ''));
   const declared = /^"?sep=(.)"?\s*$/i.exec(lines[0])?.[1];
   if (declared) lines[0] = '';
   const delimiter = declared ?? chooseDelimiter(lines);

@@ -15,7 +15,7 @@ export function ToolTiles({ onStart }: { onStart: (route: Routes['Editor']) => v
       {FRONTS.map(({ tool, blurb, icon, colors }) => (
         <Touch
           key={tool.id}
-          label={tool.name}
+          label={`${tool.name}: ${blurb}`}
           onPress={() => onStart({ id: host.newId(), tool: tool.id })}
           style={[card, { flexBasis: 150, flexGrow: 1, padding: 16, gap: 2 }]}
         >

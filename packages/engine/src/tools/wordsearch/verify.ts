@@ -1,5 +1,5 @@
 // Checks a finished puzzle by reading it as text. It shares no search code with the generator.
-import { stepsOf, type Placement, type WordSearch, type WordSearchRules } from './puzzle';
+import { stepsOf, type Placement, type Step, type WordSearch, type WordSearchRules } from './puzzle';
 
 const BETWEEN_LINES = -1;
 const readingOrders = new Map<number, number[]>();
@@ -22,8 +22,8 @@ function readingOrder(size: number): number[] {
   return order;
 }
 
-function placementFault({ word, row, col, dr, dc }: Placement, grid: string[][], rules: WordSearchRules) {
-  if (!stepsOf(rules.directions).some((step) => step[0] === dr && step[1] === dc)) {
+function placementFault({ word, row, col, dr, dc }: Placement, grid: string[][], allowed: Step[]) {
+  if (!allowed.some((step) => step[0] === dr && step[1] === dc)) {
     return `${word} runs in a direction that is not allowed.`;
   }
   for (let at = 0; at < word.length; at++) {
@@ -43,7 +43,8 @@ export function verifyWordSearch(
   ) {
     return [`The grid is not ${size}×${size} letters.`];
   }
-  const faults = placements.flatMap((placement) => placementFault(placement, grid, rules) ?? []);
+  const allowed = stepsOf(rules.directions);
+  const faults = placements.flatMap((placement) => placementFault(placement, grid, allowed) ?? []);
   if ([...placements.map(({ word }) => word), ...unplaced].sort().join() !== [...words].sort().join()) {
     faults.push('The placed and unplaced words are not the words of the list.');
   }
@@ -64,7 +65,9 @@ export function verifyWordSearch(
 
   const order = readingOrder(size);
   const letters = grid.map((row) => row.join('')).join('');
-  const text = order.map((cell) => (cell === BETWEEN_LINES ? ' ' : letters[cell])).join('');
+  const text = String.fromCharCode(
+    ...order.map((cell) => (cell === BETWEEN_LINES ? 0 : letters.charCodeAt(cell))),
+  );
   const isStray = (word: string) => {
     for (let at = text.indexOf(word); at >= 0; at = text.indexOf(word, at + 1)) {
       if (holders(order[at], order[at + word.length - 1]) === 0) return true;
