@@ -12,7 +12,7 @@ test('a bad line is named and mended in place, and the good ones are kept', asyn
   await app.start();
   await app.box.fill(readFileSync(fixture('one-bad-line.txt'), 'utf8'));
   await app.see('Line 2: Letters only');
-  await app.control('Fix Apollo 11', 'textbox').fill('Apollo');
+  await app.control('Fix word 2', 'textbox').fill('Apollo');
   await app.tap('Generate');
   await app.see('3 of 3 words placed');
 });

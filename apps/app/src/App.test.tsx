@@ -83,7 +83,7 @@ test('Home offers unsaved work back after a kill', async () => {
   expect(await screen.findByText(/16 of 16 words placed/)).toBeOnTheScreen();
 });
 
-test('an imported list is added, with its bad line named', async () => {
+test('an imported list’s bad line is named, and is mended without leaving its field', async () => {
   disk.files.set('file:///cache/list.txt', strToU8('Planet\nApollo 11\nComet'));
   jest
     .mocked(getDocumentAsync)
@@ -92,7 +92,10 @@ test('an imported list is added, with its bad line named', async () => {
   await tap(/^Word Search: /);
   await tap('Import a file');
   await tap('Add 3 words');
-  expect(await screen.findByText('Line 2: Letters only')).toBeOnTheScreen();
+  await screen.findByText('Line 2: Letters only');
+  await fireEvent.changeText(screen.getByLabelText('Fix word 2'), 'Apollo ');
+  await tap('Generate');
+  expect(await screen.findByText(/3 of 3 words placed/)).toBeOnTheScreen();
 });
 
 test('the preview draws through the phone’s canvas', async () => {

@@ -12,7 +12,7 @@ import { toolOf } from '@puzzle-book/engine/tools/registry';
 import type { BasePayload, Tool } from '@puzzle-book/engine/tools/tool';
 import { problemsOf, type Problem } from '@puzzle-book/engine/tools/validation';
 import { fonts } from './assets';
-import { writeFiles } from './disk';
+import { unusedPdfName, writeFiles } from './disk';
 import { given, pageSettings, styleSettings, type MakeFlags, type PrintFlags } from './flags';
 import { run } from './run';
 
@@ -46,7 +46,7 @@ async function filesOf(project: Project, path: string, dpi: number): Promise<Out
 }
 
 export async function deliver(project: Project, flags: PrintFlags, defaultStem: string): Promise<void> {
-  const path = flags.output ?? `${defaultStem}.pdf`;
+  const path = flags.output ?? unusedPdfName(defaultStem);
   const pageSetup = { ...project.pageSetup, ...pageSettings(flags) };
   const written = await writeFiles(
     parse(path).dir,

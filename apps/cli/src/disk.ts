@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { appendFileSync, readFileSync, renameSync, rmSync, statSync } from 'node:fs';
+import { appendFileSync, existsSync, readFileSync, renameSync, rmSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { getSystemErrorMap } from 'node:util';
 import { UserError } from '@puzzle-book/engine/core/errors';
@@ -26,6 +26,14 @@ export function readInput(path: string): Uint8Array {
   if (statSync(path).size > LARGEST_INPUT_MB * 2 ** 20)
     throw new UserError(`It is over ${LARGEST_INPUT_MB} MB.`);
   return readFileSync(path);
+}
+
+/** Only a file that the user names is ever replaced. */
+export function unusedPdfName(stem: string): string {
+  let free = stem;
+  for (let copy = 2; existsSync(`${free}.pdf`) || existsSync(`${free}-answers.pdf`); copy++)
+    free = `${stem}-${copy}`;
+  return `${free}.pdf`;
 }
 
 /** No file takes its name until all are whole, so a failure leaves older files as they were. */

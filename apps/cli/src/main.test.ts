@@ -76,6 +76,12 @@ test('a project prints again with the same grid, restyled, and its answers apart
   expect(readPdf(at('p-answers.pdf')).sizes).toEqual([[792, 612]]);
 });
 
+test('without -o, a file of the same name is left alone', () => {
+  writeFileSync(at('list.pdf'), 'older');
+  expect(run('wordsearch list.txt').stderr).toContain('Wrote list-2.pdf');
+  expect(readFileSync(at('list.pdf'), 'utf8')).toBe('older');
+});
+
 test('words that do not fit are a warning, not a failure', () => {
   writeFileSync(
     at('list.txt'),

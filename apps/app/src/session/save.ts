@@ -22,7 +22,8 @@ async function store(session: Session, base: number): Promise<void> {
     base: revision,
     history: { ...session.store.getState().history, field: undefined },
   });
-  await session.drafts.flush();
+  // Not awaited: the screen already says “Saved”, and the next tap must not find the editor busy.
+  void session.drafts.flush();
 }
 
 /** Throws `Cancelled` if the user backs out of a conflict. Whatever fails, the draft stays. */

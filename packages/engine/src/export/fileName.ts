@@ -6,7 +6,7 @@ const LONGEST_STEM = 58;
 export function fileStem(typed: string): string {
   const plain = typed
     .replace(/\.(pdf|png|zip)\s*$/i, '')
-    .replace(/[\u0000-\u001f\u007f<>:"/\\|?*%#\u202a-\u202e\u2066-\u2069]/g, ' ')
+    .replace(/[\u0000-\u001f\u007f<>:"/\\|?*%#[\]{}^`\u202a-\u202e\u2066-\u2069]/g, ' ')
     .replace(/\s+/g, ' ');
   const stem = Array.from(plain)
     .slice(0, LONGEST_STEM)

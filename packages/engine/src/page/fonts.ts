@@ -26,8 +26,7 @@ export interface Face {
   capHeight: number;
   xHeight: number;
   glyph: (character: string) => Glyph | null;
-  /** One shift for each glyph of a word, from the glyph before it. */
-  shifts: (word: readonly Glyph[]) => PairShift[];
+  shift: (first: Glyph, second: Glyph) => PairShift;
   /** This face if it draws all of `text`, or else the fallback, so that no word mixes two fonts. */
   covering: (text: string) => Face;
 }
@@ -40,8 +39,6 @@ const NO_SHIFT: PairShift = { kern: 0, markX: 0, markY: 0 };
 const NO_SUBSTITUTION = Object.fromEntries(
   'liga clig rlig calt rclt ccmp locl rvrn frac numr dnom'.split(' ').map((feature) => [feature, false]),
 );
-
-const pairKey = (first: Glyph, second: Glyph) => first.id * 0x10000 + second.id;
 
 function openFace(name: FaceName, bytes: Uint8Array, fallback: () => Face): Face {
   const font = create(bytes) as Font;
@@ -66,17 +63,13 @@ function openFace(name: FaceName, bytes: Uint8Array, fallback: () => Face): Face
     };
   }
 
-  // fontkit's layout is slow, so it sees each pair once, and never a whole book's words. Line breaks keep
-  // the pairs of one call from affecting each other.
-  function readShifts(pairs: Glyph[][]): void {
-    const text = pairs.map(([first, second]) => first.text + second.text).join('\n');
-    const mark = pairs.some(([, second]) => second.advance === 0);
-    const { positions } = font.layout(text, { ...NO_SUBSTITUTION, mark, mkmk: false });
-    pairs.forEach(([first, second], at) => {
-      const { xOffset, yOffset } = positions[3 * at + 1];
-      const kern = positions[3 * at].xAdvance / em - first.advance;
-      shifts.set(pairKey(first, second), { kern, markX: xOffset / em, markY: yOffset / em });
-    });
+  // Shaping pairs, not words, keeps fontkit's slow layout to a few hundred calls for a whole book.
+  function readShift(first: Glyph, second: Glyph): PairShift {
+    const features = { ...NO_SUBSTITUTION, mark: second.advance === 0, mkmk: false };
+    const { positions } = font.layout(first.text + second.text, features);
+    if (positions.length !== 2) return NO_SHIFT;
+    const [{ xAdvance }, { xOffset, yOffset }] = positions;
+    return { kern: xAdvance / em - first.advance, markX: xOffset / em, markY: yOffset / em };
   }
 
   const face: Face = {
@@ -90,11 +83,11 @@ function openFace(name: FaceName, bytes: Uint8Array, fallback: () => Face): Face
       if (glyph === undefined) glyphs.set(character, (glyph = readGlyph(character)));
       return glyph;
     },
-    shifts(word) {
-      const pairs = word.slice(1).map((second, at) => [word[at], second]);
-      const unknown = pairs.filter(([first, second]) => !shifts.has(pairKey(first, second)));
-      if (unknown.length > 0) readShifts(unknown);
-      return word.map((glyph, at) => (at > 0 && shifts.get(pairKey(word[at - 1], glyph))) || NO_SHIFT);
+    shift(first, second) {
+      const pair = first.id * 0x10000 + second.id;
+      let shift = shifts.get(pair);
+      if (!shift) shifts.set(pair, (shift = readShift(first, second)));
+      return shift;
     },
     covering(text) {
       for (let at = 0; at < text.length; at++) if (!face.glyph(text[at])) return fallback();

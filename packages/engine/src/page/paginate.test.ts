@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { BASE_DEFAULTS } from '../tools/validation';
-import { figureAlone } from './figure';
+import { figureAlone, figureWithList } from './figure';
 import { paginate } from './paginate';
 import { DEFAULT_PAGE_SETUP } from './setup';
 import { createStyle } from './style';
@@ -41,6 +41,30 @@ test('answers drop to fewer a page rather than shrink too far', () => {
   const answerPages = (least) =>
     pagesOf(printout(12, { least }), { solutionPlacement: 'separate' }).answerPages.length;
   expect([answerPages(50), answerPages(230), answerPages(400)]).toEqual([1, 3, 12]);
+});
+
+test('numbered sentences wrap in columns and run on to more pages, whole and in order', () => {
+  const sentence = 'A sentence that is long enough to need several lines in a narrow column of a small page.';
+  const entries = (from) =>
+    Array.from({ length: 30 }, (_, at) => ({ number: String(from + at), text: sentence }));
+  const sections = [
+    { heading: 'Across', entries: entries(1) },
+    { heading: 'Down', entries: entries(31) },
+  ];
+  const figure = {
+    aspect: 1.2,
+    minWidth: 200,
+    maxWidth: 999,
+    draw: (width) => style.theme.frame(width, width / 1.2),
+  };
+  const what = printout(1);
+  what.sheets[0].puzzle = figureWithList(figure, { kind: 'sentences', sections }, style);
+  const { pages } = pagesOf(what, { size: '6x9', includeSolutions: false });
+  expect(pages.flatMap((page) => printFaults(page, 15))).toEqual([]);
+  expect(textOf(pages[1])).toContain('FORTSETZUNG');
+  expect(pages.map(textOf).join('\n').match(/^\d+$/gm).map(Number)).toEqual(
+    Array.from({ length: 60 }, (_, at) => at + 1),
+  );
 });
 
 test('a refusal names changes that work', () => {

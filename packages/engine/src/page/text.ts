@@ -34,13 +34,18 @@ export function glyphOf(face: Face, character: string): Glyph {
 }
 
 function shapeAnew(text: string, face: Face): Word {
-  const glyphs = Array.from(text, (character) => glyphOf(face, character));
-  const word: Word = { face, glyphs, offsets: [], rises: [], width: 0 };
-  face.shifts(glyphs).forEach(({ kern, markX, markY }, at) => {
-    word.offsets.push(word.width + kern + markX);
-    word.rises.push(markY);
-    word.width += kern + glyphs[at].advance;
-  });
+  const word: Word = { face, glyphs: [], offsets: [], rises: [], width: 0 };
+  let previous: Glyph | undefined;
+  for (const character of text) {
+    const glyph = glyphOf(face, character);
+    const shift = previous && face.shift(previous, glyph);
+    word.width += shift?.kern ?? 0;
+    word.glyphs.push(glyph);
+    word.offsets.push(word.width + (shift?.markX ?? 0));
+    word.rises.push(shift?.markY ?? 0);
+    word.width += glyph.advance;
+    previous = glyph;
+  }
   return word;
 }
 

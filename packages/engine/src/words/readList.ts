@@ -13,8 +13,8 @@ export interface WordList {
   notes: string[];
 }
 
-export const MOST_CHARACTERS = 2_000_000;
-export const MOST_ROWS = 20_000;
+const MOST_CHARACTERS = 2_000_000;
+const MOST_ROWS = 20_000;
 const MOST_COLUMNS = 1_000;
 
 const HEADINGS = {

@@ -1,5 +1,6 @@
 import { mdiClose, mdiMagnify, mdiPlus } from '@mdi/js';
 import type { ProjectRow } from '@puzzle-book/engine/library/projects';
+import { withoutAccents } from '@puzzle-book/engine/words/spelling';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 import type { Routes, ScreenProps } from '../../routes';
@@ -21,12 +22,7 @@ import { useShelves } from './useShelves';
 
 const FILTERS = [{ id: '', name: 'All' }, ...FRONTS.map(({ tool }) => tool)];
 
-const searchable = (text: string) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .trim();
+const searchable = (text: string) => withoutAccents(text).toLowerCase().trim();
 
 function Welcome({ onStart }: { onStart: (route: Routes['Editor']) => void }) {
   return (

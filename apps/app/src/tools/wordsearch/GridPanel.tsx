@@ -3,7 +3,7 @@ import { fitsPage } from '@puzzle-book/engine/page/paginate';
 import { createStyle } from '@puzzle-book/engine/page/style';
 import { DIRECTIONS, type Direction } from '@puzzle-book/engine/tools/wordsearch/puzzle';
 import { BLANK, GRID_SIZES, type WordSearchPayload } from '@puzzle-book/engine/tools/wordsearch/settings';
-import { firstUnprintable } from '@puzzle-book/engine/core/printable';
+import { withPrintableTitle } from '../../session/pages';
 import { Chip, ChipRow, Choice, Toggle } from '../../ui/Choice';
 import { Labeled } from '../../ui/layout';
 import { faultOf, type PanelProps } from '../toolFront';
@@ -18,10 +18,9 @@ const DIRECTION_NAMES: Record<Direction, string> = {
 export function GridPanel({ session, payload, problems }: PanelProps<WordSearchPayload>) {
   const { directions } = payload;
   const style = createStyle(payload, session.shop.fonts);
-  const title = firstUnprintable(payload.title) ? '' : payload.title;
   const pageHolds = (gridSize: number) =>
     fitsPage(
-      session.tool.layout({ ...payload, ...BLANK, title, gridSize }, style),
+      session.tool.layout({ ...withPrintableTitle(payload), ...BLANK, gridSize }, style),
       session.project().pageSetup,
       style,
     );

@@ -12,70 +12,74 @@ import { WordBox } from '../shared/WordBox';
 import { faultOf, type PanelProps } from '../toolFront';
 import { addList, entriesOf, setEntries } from './words';
 
-interface RejectedProps {
-  word: string;
-  fault: string;
-  onChange: (word: string) => void;
-}
-
-/** It joins the list only when the user has finished typing, not at the first letter that makes it valid. */
-function RejectedWord({ word, fault, onChange }: RejectedProps) {
-  const [text, setText] = useState(word);
-  return (
-    <Column gap={4}>
-      <Row gap={4}>
-        <Input
-          label={`Fix ${word}`}
-          value={text}
-          fault={fault}
-          onChangeText={setText}
-          onBlur={() => text !== word && onChange(tidyText(text))}
-          style={{ flex: 1 }}
-        />
-        <IconButton icon={mdiClose} label={`Remove ${word}`} onPress={() => onChange('')} />
-      </Row>
-      <Fault>{fault}</Fault>
-    </Column>
-  );
-}
-
 export function WordsPanel({ session, payload, problems, onImport }: PanelProps<WordSearchPayload>) {
   const lines = useStore(session.store, (state) => state.lastList?.lines);
   const entries = entriesOf(payload);
-  const words = payload.words.map((word, at) => ({ word, at, fault: faultOf(problems, `words[${at}]`) }));
-  const replace = (index: number, word: string) =>
+  // A word being mended stays in its field until the user leaves it, though it may be valid already.
+  const [mending, setMending] = useState<{ at: number; text: string }>();
+  const words = payload.words.map((word, at) => {
+    const fault = faultOf(problems, `words[${at}]`);
+    const line = lines?.get(word);
+    return {
+      word,
+      at,
+      fault: fault && line ? `Line ${line}: ${fault}` : fault,
+      inField: Boolean(fault) || at === mending?.at,
+    };
+  });
+
+  function mend(at: number, text: string) {
+    setMending({ at, text });
+    session.set(
+      { words: payload.words.map((word, index) => (index === at ? tidyText(text) : word)) },
+      `words[${at}]`,
+    );
+  }
+
+  function remove(at: number) {
+    setMending(undefined);
     setEntries(
       session,
-      entries.flatMap((entry, at) => (at !== index ? [entry] : word ? [{ ...entry, word }] : [])),
+      entries.filter((_, index) => index !== at),
     );
+  }
+
   const count = `${words.length} ${words.length === 1 ? 'word' : 'words'}`;
 
   return (
     <Column>
       <WordBox session={session} addList={addList} />
-      {words.map(({ word, at, fault }) =>
-        fault ? (
-          <RejectedWord
-            key={`${at} ${word}`}
-            word={word}
-            fault={lines?.has(word) ? `Line ${lines.get(word)}: ${fault}` : fault}
-            onChange={(mended) => replace(at, mended)}
-          />
-        ) : null,
-      )}
+      {words
+        .filter(({ inField }) => inField)
+        .map(({ word, at, fault }) => (
+          <Column key={at} gap={4}>
+            <Row gap={4}>
+              <Input
+                label={`Fix word ${at + 1}`}
+                value={at === mending?.at && tidyText(mending.text) === word ? mending.text : word}
+                fault={fault}
+                onChangeText={(text) => mend(at, text)}
+                onBlur={() => setMending(undefined)}
+                style={{ flex: 1 }}
+              />
+              <IconButton icon={mdiClose} label={`Remove ${word}`} onPress={() => remove(at)} />
+            </Row>
+            <Fault>{fault}</Fault>
+          </Column>
+        ))}
       {words.length > 0 ? (
         <ChipRow>
-          {words.map(({ word, at, fault }) =>
-            fault ? null : (
+          {words
+            .filter(({ inField }) => !inField)
+            .map(({ word, at }) => (
               <Chip
                 key={word}
                 label={`Remove ${word}`}
                 text={word}
                 icon={mdiClose}
-                onPress={() => replace(at, '')}
+                onPress={() => remove(at)}
               />
-            ),
-          )}
+            ))}
         </ChipRow>
       ) : null}
       <Text size="small" tone="secondary">
