@@ -1,4 +1,5 @@
 // Compiles only while each .web file offers what its phone twin does.
+/* eslint-disable import/no-duplicates -- the linter's resolver takes both names for the .web file */
 import type * as Host from './host';
 import type * as HostWeb from './host.web';
 import type * as Outlet from './outlet';

@@ -1,8 +1,8 @@
 // Neither package has types at the paths by which Node and the browser load Skia.
 declare module '@shopify/react-native-skia/lib/module/skia/web' {
-  import type { SkiaApi } from '@puzzle-book/engine/export/painter';
+  import type { Skia } from '@shopify/react-native-skia';
 
-  export function JsiSkApi(canvasKit: unknown): SkiaApi;
+  export function JsiSkApi(canvasKit: unknown): typeof Skia;
 }
 
 declare module 'canvaskit-wasm/bin/full/canvaskit' {

@@ -40,6 +40,10 @@ const NO_SUBSTITUTION = Object.fromEntries(
   'liga clig rlig calt rclt ccmp locl rvrn frac numr dnom'.split(' ').map((feature) => [feature, false]),
 );
 
+const LIKE_CHARACTERS = ['abcdefghijklmnopqrstuvwxyz', 'ABCDEFGHIJKLMNOPQRSTUVWXYZ', '0123456789'];
+
+const pairKey = (first: Glyph, second: Glyph) => first.id * 0x10000 + second.id;
+
 function openFace(name: FaceName, bytes: Uint8Array, fallback: () => Face): Face {
   const font = create(bytes) as Font;
   const em = font.unitsPerEm;
@@ -63,13 +67,19 @@ function openFace(name: FaceName, bytes: Uint8Array, fallback: () => Face): Face
     };
   }
 
-  // Shaping pairs, not words, keeps fontkit's slow layout to a few hundred calls for a whole book.
-  function readShift(first: Glyph, second: Glyph): PairShift {
-    const features = { ...NO_SUBSTITUTION, mark: second.advance === 0, mkmk: false };
-    const { positions } = font.layout(first.text + second.text, features);
-    if (positions.length !== 2) return NO_SHIFT;
-    const [{ xAdvance }, { xOffset, yOffset }] = positions;
-    return { kern: xAdvance / em - first.advance, markX: xOffset / em, markY: yOffset / em };
+  // A call to fontkit's layout costs far more than a glyph does, so a whole book makes only a few dozen:
+  // each reads one glyph's shifts against all of the characters like the one that is wanted.
+  function readShifts(first: Glyph, wanted: Glyph): void {
+    const alike = LIKE_CHARACTERS.find((characters) => characters.includes(wanted.text)) ?? wanted.text;
+    const seconds = Array.from(alike).flatMap((character) => face.glyph(character) ?? []);
+    const features = { ...NO_SUBSTITUTION, mark: wanted.advance === 0, mkmk: false };
+    const { positions } = font.layout(seconds.map(({ text }) => first.text + text).join(''), features);
+    if (positions.length !== 2 * seconds.length) return;
+    seconds.forEach((second, at) => {
+      const { xOffset, yOffset } = positions[2 * at + 1];
+      const kern = positions[2 * at].xAdvance / em - first.advance;
+      shifts.set(pairKey(first, second), { kern, markX: xOffset / em, markY: yOffset / em });
+    });
   }
 
   const face: Face = {
@@ -84,10 +94,9 @@ function openFace(name: FaceName, bytes: Uint8Array, fallback: () => Face): Face
       return glyph;
     },
     shift(first, second) {
-      const pair = first.id * 0x10000 + second.id;
-      let shift = shifts.get(pair);
-      if (!shift) shifts.set(pair, (shift = readShift(first, second)));
-      return shift;
+      const pair = pairKey(first, second);
+      if (!shifts.has(pair)) readShifts(first, second);
+      return shifts.get(pair) ?? NO_SHIFT;
     },
     covering(text) {
       for (let at = 0; at < text.length; at++) if (!face.glyph(text[at])) return fallback();

@@ -1,8 +1,9 @@
 import { mdiExportVariant, mdiPrinterOutline } from '@mdi/js';
+import { messageOf } from '@puzzle-book/engine/core/errors';
 import { RESOLUTIONS } from '@puzzle-book/engine/export/files';
 import type { ExportRecord } from '@puzzle-book/engine/library/exports';
 import { PAGE_SIZES } from '@puzzle-book/engine/page/setup';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { library } from '../../library';
 import { fileNameOf } from '../../platform/mediaTypes';
 import { handOver, OUTLET, printPdf } from '../../platform/outlet';
@@ -41,8 +42,13 @@ function Export({ session, onClose }: SheetProps) {
     task.start(work);
   }
 
-  const listAtFirst = useEffectEvent(() => void list().catch(() => start(list)));
-  useEffect(() => listAtFirst(), []);
+  useEffect(() => {
+    library
+      .listExports(session.project().id)
+      .then(setRecords, (error: unknown) =>
+        setOutcome(`Earlier exports could not be read. ${messageOf(error)}`),
+      );
+  }, [session]);
 
   async function render(format: ExportChoices['format'], run: RunJob): Promise<string[]> {
     await saveSession(session, ask);
