@@ -1,3 +1,4 @@
+import { strToU8 } from 'fflate';
 import { PDFDocument } from 'pdfkit';
 import { wait, type Job } from '../core/job';
 import type { Face } from '../page/fonts';
@@ -43,7 +44,7 @@ export function* writePdf(pages: readonly Page[], sink: Sink): Job<void> {
 
   for (const [index, page] of pages.entries()) {
     document.addPage({ size: [page.width, page.height], margin: 0 });
-    document.page.write(pdfContent(page.draw(), fontOf));
+    document.page.write(strToU8(pdfContent(page.draw(), fontOf)));
     if (chunks.length >= CHUNKS_PER_WRITE) yield* wait(sink(concatenated(chunks.splice(0))));
     yield (index + 1) / (pages.length + 1);
   }

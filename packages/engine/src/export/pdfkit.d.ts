@@ -14,7 +14,7 @@ declare module 'pdfkit' {
     constructor(options: { autoFirstPage: false; font: null });
     info: Record<string, unknown>;
     _font: EmbeddedFont;
-    page: { fonts: Record<string, unknown>; write: (content: string) => void };
+    page: { fonts: Record<string, unknown>; write: (content: Uint8Array) => void };
     font(font: Font): this;
     addPage(options: { size: [number, number]; margin: number }): this;
     on(event: 'data', listener: (chunk: Uint8Array) => void): this;

@@ -40,6 +40,7 @@ const NO_SUBSTITUTION = Object.fromEntries(
   'liga clig rlig calt rclt ccmp locl rvrn frac numr dnom'.split(' ').map((feature) => [feature, false]),
 );
 
+const PAIRS_READ_SINGLY = 120;
 const LIKE_CHARACTERS = ['abcdefghijklmnopqrstuvwxyz', 'ABCDEFGHIJKLMNOPQRSTUVWXYZ', '0123456789'];
 
 const pairKey = (first: Glyph, second: Glyph) => first.id * 0x10000 + second.id;
@@ -67,10 +68,11 @@ function openFace(name: FaceName, bytes: Uint8Array, fallback: () => Face): Face
     };
   }
 
-  // A call to fontkit's layout costs far more than a glyph does, so a whole book makes only a few dozen:
-  // each reads one glyph's shifts against all of the characters like the one that is wanted.
+  // A call to fontkit's layout costs as much as a dozen glyphs. One page needs few pairs, and reads them
+  // singly. A book needs most, and reads each glyph against all of the characters like the one wanted.
   function readShifts(first: Glyph, wanted: Glyph): void {
-    const alike = LIKE_CHARACTERS.find((characters) => characters.includes(wanted.text)) ?? wanted.text;
+    const groups = shifts.size < PAIRS_READ_SINGLY ? [] : LIKE_CHARACTERS;
+    const alike = groups.find((characters) => characters.includes(wanted.text)) ?? wanted.text;
     const seconds = Array.from(alike).flatMap((character) => face.glyph(character) ?? []);
     const features = { ...NO_SUBSTITUTION, mark: wanted.advance === 0, mkmk: false };
     const { positions } = font.layout(seconds.map(({ text }) => first.text + text).join(''), features);

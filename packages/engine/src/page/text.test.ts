@@ -22,6 +22,14 @@ test('the fallback font draws every character that is called printable', () => {
 test('text is kerned as fontkit kerns the whole word', () => {
   const { advanceWidth } = style.face.font.layout('AVATAR');
   expect(measure('AVATAR', style)).toBeCloseTo(advanceWidth / 100);
+  // Enough pairs that the later ones are read a row at a time.
+  for (const word of 'Wavy Today Yawns Quartz Jovial Fjord Lynx Pack My Box With Five Dozen Liquor Jugs Sphinx Of Black Vow Try Favor Avow Weary Yoke Table Kvetch Crwth Glyph Zebra Umbra Ready Noisy Heavy Gravy Every Diary'.split(
+    ' ',
+  )) {
+    expect(measure(word, style), word).toBeCloseTo(
+      style.face.font.layout(word, { liga: false }).advanceWidth / 100,
+    );
+  }
   expect(measure('AV', style)).toBeLessThan(measure('A', style) + measure('V', style));
 });
 

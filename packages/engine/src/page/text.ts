@@ -58,6 +58,7 @@ function shape(text: string, face: Face): Word {
 }
 
 export function measure(text: string, { face, size, tracking = 0 }: TextStyle): number {
+  if (tracking === 0 && !text.includes(' ')) return shape(text, face).width * size;
   const words = text.split(' ');
   let width = (words.length - 1) * shape(' ', face).width + Math.max(0, text.length - 1) * tracking;
   for (const word of words) width += shape(word, face).width;

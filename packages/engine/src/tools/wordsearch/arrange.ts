@@ -17,7 +17,7 @@ import {
 import type { FindStrays } from './strays';
 
 /** About two seconds on Hermes. */
-const WORK_LIMIT = 20_000_000;
+const WORK_LIMIT = 17_000_000;
 const WORK_PER_YIELD = 100_000;
 /** A long word can get shut out for good, so the search starts afresh now and then. */
 const WORK_PER_START = 4_000_000;
