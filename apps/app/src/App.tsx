@@ -14,6 +14,7 @@ import { ExportScreen } from './screens/export/ExportScreen';
 import { HomeScreen } from './screens/home/HomeScreen';
 import { PageSetupScreen } from './screens/pageSetup/PageSetupScreen';
 import { ToolPickerScreen } from './screens/picker/ToolPickerScreen';
+import { SafetyNet } from './ui/SafetyNet';
 import { FONT, usePalette } from './ui/theme';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -35,7 +36,12 @@ export function App() {
         theme={{ ...base, colors: { ...base.colors, background } }}
         documentTitle={{ formatter: () => 'Puzzle Book Creator' }}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ children, navigation }) => (
+            <SafetyNet onLeave={() => navigation.popToTop()}>{children}</SafetyNet>
+          )}
+        >
           <Stack.Screen name="Home" component={HomeScreen} />
           <Stack.Screen name="ToolPicker" component={ToolPickerScreen} />
           <Stack.Screen name="Editor" component={EditorScreen} />

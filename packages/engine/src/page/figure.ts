@@ -19,7 +19,7 @@ const GENEROUS = 0.88;
 /** Rather than shrink under this share, the figure sends the list on to another page. */
 const CRAMPED = 0.6;
 const SMALLEST_EASY_LIST_TYPE = 8;
-const LARGEST_LIST_TYPE = { words: 14, sentences: 12 };
+const USUAL_LIST_TYPE = { words: 14, sentences: 12 };
 const LIST_SHARES_BESIDE = [0.25, 0.34, 0.44, 0.54];
 
 const widthWithin = (figure: Figure, { width, height }: Size) =>
@@ -85,7 +85,7 @@ function arrangements(figure: Figure, list: List, size: number, area: Size, styl
 
 function typeSizes(list: List, area: Size, style: Style): number[] {
   const least = Math.max(style.smallestType, SMALLEST_EASY_LIST_TYPE);
-  const usual = Math.min(LARGEST_LIST_TYPE[list.kind], Math.max(10, Math.round(area.width / 32)));
+  const usual = Math.min(USUAL_LIST_TYPE[list.kind], Math.max(10, Math.round(area.width / 32)));
   const most = style.largePrint ? least + 2 : usual;
   return Array.from({ length: most - least + 1 }, (_, smaller) => most - smaller);
 }
@@ -97,7 +97,11 @@ export function figureWithList(figure: Figure, list: List, style: Style): Block 
     if (largest < figure.minWidth) return null;
     const sizes = typeSizes(list, area, style);
     // A tall, narrow page has room to spare under the figure, and larger type uses it.
-    for (let size = LARGEST_LIST_TYPE[list.kind]; size > sizes[0]; size--) {
+    for (
+      let size = Math.max(USUAL_LIST_TYPE[list.kind], Math.floor(Math.min(area.width, area.height) / 30));
+      size > sizes[0];
+      size--
+    ) {
       const roomy = arrangements(figure, list, size, area, style).find(
         ({ figureWidth }) => figureWidth >= largest,
       );

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
-import { strToU8, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { UserError } from '../core/errors';
 import { mergeEntries } from './entries';
@@ -91,6 +91,28 @@ test('a workbook gives its words, clues and row numbers', async () => {
     { word: 'Café', clue: 'Hot, black', line: 2 },
     { word: 'Tea', clue: 'Green', line: 4 },
   ]);
+});
+
+test('a workbook’s other sheets are mentioned', async () => {
+  const parts = unzipSync(readFileSync(new URL('fixtures/list.xlsx', import.meta.url)));
+  const double = (path, element, change) =>
+    (parts[path] = strToU8(strFromU8(parts[path]).replace(element, (one) => one + change(one))));
+  double('xl/workbook.xml', /<sheet .*?>/, (one) => one.replace('Words', 'More').replaceAll('1', '2'));
+  double('xl/_rels/workbook.xml.rels', /<Relationship .*?>/, (one) =>
+    one.replace('rId1', 'rId2').replace('sheet1', 'sheet2'),
+  );
+  parts['xl/worksheets/sheet2.xml'] = parts['xl/worksheets/sheet1.xml'];
+  const { entries, notes } = await readListFile(zipSync(parts), { name: 'two.xlsx' });
+  expect([entries.length, notes.at(-1)]).toEqual([2, 'Passed over the sheet “More”.']);
+});
+
+test('a stray cell in a workbook’s far corner is named, not built', async () => {
+  const parts = unzipSync(readFileSync(new URL('fixtures/list.xlsx', import.meta.url)));
+  const sheet = 'xl/worksheets/sheet1.xml';
+  parts[sheet] = strToU8(
+    strFromU8(parts[sheet]).replace('"4"', '"1048576"').replace('A4', 'A1048576').replace('B4', 'XFD1048576'),
+  );
+  await expect(readListFile(zipSync(parts), { name: 'far.xlsx' })).rejects.toThrow('as far as cell');
 });
 
 test('what is no list, or too large, is refused', async () => {

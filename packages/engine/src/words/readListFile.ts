@@ -1,7 +1,7 @@
 import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding-lite.js';
-import { unzipSync, zipSync } from 'fflate';
+import { strFromU8, unzipSync, zipSync } from 'fflate';
 import { detect } from 'jschardet';
-import { readSheet } from 'read-excel-file/universal';
+import readSheets, { type Sheet } from 'read-excel-file/universal';
 import { UserError } from '../core/errors';
 import { listOfTable, readList, type WordList } from './readList';
 
@@ -10,9 +10,33 @@ const LARGEST_UNPACKED_MB = 40;
 
 const NOT_A_LIST = 'This file is not a word list. Use a .txt, .csv, .tsv or .xlsx file, or paste the words.';
 
+const MOST_CELLS = 2_000_000;
+const FILLED_CELL = /<(?:\w+:)?c\s[^<>]{0,99}?\br=["']([A-Z]{1,3})(\d+)["'][^<>/]{0,99}>/g;
+
+/** The reader builds every cell up to the farthest one, so a single stray cell could take gigabytes. */
+function refuseSprawl(parts: Record<string, Uint8Array>): void {
+  let cells = 0;
+  for (const part of Object.values(parts)) {
+    let [rows, columns] = [0, 0];
+    for (const [, letters, row] of strFromU8(part).matchAll(FILLED_CELL)) {
+      rows = Math.max(rows, Number(row));
+      columns = Math.max(
+        columns,
+        [...letters].reduce((column, letter) => column * 26 + letter.charCodeAt(0) - 64, 0),
+      );
+      if (cells + rows * columns > MOST_CELLS) {
+        throw new UserError(
+          `This workbook reaches as far as cell ${letters}${row}. Copy the list into a new one.`,
+        );
+      }
+    }
+    cells += rows * columns;
+  }
+}
+
 async function readWorkbook(bytes: Uint8Array): Promise<WordList> {
   let unpacked = 0;
-  let cells: unknown[][];
+  let sheets: Sheet[];
   try {
     const parts = unzipSync(bytes, {
       filter({ originalSize }) {
@@ -22,15 +46,21 @@ async function readWorkbook(bytes: Uint8Array): Promise<WordList> {
         );
       },
     });
+    refuseSprawl(parts);
     // Stored, not compressed: to unpack a large sheet itself, the reader wants a Worker, which a phone lacks.
-    cells = await readSheet(new Uint8Array(zipSync(parts, { level: 0 })).buffer);
+    sheets = await readSheets(new Uint8Array(zipSync(parts, { level: 0 })).buffer);
   } catch (error) {
     throw error instanceof UserError
       ? error
       : new UserError('This workbook cannot be read. Save it again as .xlsx or .csv.');
   }
-  const rows = cells.map((row, at) => ({ line: at + 1, cells: row.map((cell) => String(cell ?? '')) }));
-  return listOfTable({ rows, looseDelimiter: '' });
+  const [first, ...others] = sheets.filter(({ data }) => data.length > 0);
+  const rows = (first?.data ?? []).map((row, at) => ({
+    line: at + 1,
+    cells: row.map((cell) => String(cell ?? '')),
+  }));
+  const { entries, notes } = listOfTable({ rows, looseDelimiter: '' });
+  return { entries, notes: [...notes, ...others.map(({ sheet }) => `Passed over the sheet “${sheet}”.`)] };
 }
 
 /** `encoding` in the result is the one used, and `null` for a workbook. */
