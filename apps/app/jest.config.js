@@ -1,13 +1,28 @@
+/** Name prefixes of the packages that ship code which Jest cannot load as it is. */
+const NEED_BABEL = [
+  ...['@?react-native', '@?expo', 'jest-expo', '@react-navigation', 'standard-navigation', '@shopify'],
+  ...[
+    'pdfkit',
+    'fontkit',
+    'restructure',
+    'unicode-',
+    'linebreak',
+    'png-js',
+    'dfa',
+    'tiny-inflate',
+    'brotli',
+    '@noble',
+  ],
+  ...['@exodus', 'jschardet', 'read-excel-file'],
+];
+
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
   testEnvironment: '<rootDir>/src/testing/environment.js',
   setupFiles: ['<rootDir>/src/testing/device.js'],
-  // Most packages ship modules that Jest cannot load as they are. These few need no transform.
-  transformIgnorePatterns: [
-    '/node_modules/(canvaskit-wasm|react|react-reconciler|scheduler|@babel|yup|papaparse|@?jest[^/]*(?<!expo))/',
-  ],
+  transformIgnorePatterns: [`/node_modules/(?!${NEED_BABEL.join('|')})`],
   transform: { '\\.mjs$': 'babel-jest' },
   moduleNameMapper: {
     '^fontkit$': '<rootDir>/../../node_modules/fontkit/dist/browser/index.js',

@@ -21,7 +21,6 @@ async function makePuzzle() {
 }
 
 afterEach(async () => {
-  await screen.unmount();
   // Past the pauses after which drafts are written.
   await new Promise((resolve) => setTimeout(resolve, 600));
   await library.listDrafts();
