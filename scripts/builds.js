@@ -61,6 +61,7 @@ export const buildWeb = () =>
       'apps/app/index.ts',
       'apps/app/app.json',
       'apps/app/babel.config.js',
+      'apps/app/metro.config.js',
     ],
     async () => {
       console.error('Building the web app…');

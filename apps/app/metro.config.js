@@ -1,0 +1,14 @@
+/* global __dirname */
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// jschardet has a build for Node and one for browsers. Without this, a phone is given Node's.
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    name === 'jschardet' ? { ...context, unstable_conditionNames: ['browser'] } : context,
+    name,
+    platform,
+  );
+
+module.exports = config;
