@@ -3,7 +3,7 @@ import { ENCODINGS } from '@puzzle-book/engine/words/encodings';
 import type { WordList } from '@puzzle-book/engine/words/readList';
 import { useState } from 'react';
 import { pickFile, type PickedFile } from '../../platform/pickFile';
-import { useDroppedFile } from '../../platform/window';
+import { scheduler, useDroppedFile } from '../../platform/window';
 import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
 import { Dialog, DialogButtons } from '../../ui/Dialog';
@@ -21,7 +21,8 @@ export function useListImport(onAdd: (list: WordList) => void) {
   const [choosingEncoding, setChoosingEncoding] = useState(false);
 
   async function read(file: PickedFile, encoding?: string) {
-    // Loaded on first use: the encoding detector alone is over a megabyte.
+    // The encoding detector is over a megabyte, and on a phone takes seconds to unpack: say so first.
+    await scheduler.rest();
     const { readListFile } = await import('@puzzle-book/engine/words/readListFile');
     setReading({ ...(await readListFile(file.bytes, { name: file.name, encoding })), file });
   }
@@ -42,8 +43,11 @@ export function useListImport(onAdd: (list: WordList) => void) {
 
   const words = reading?.entries.map(({ word }) => word) ?? [];
   const more = words.length > WORDS_SHOWN ? ` and ${words.length - WORDS_SHOWN} more` : '';
-  const dialog = (reading || task.fault) && (
-    <Dialog title={reading?.file.name ?? 'This file cannot be imported'} onClose={close}>
+  const dialog = (reading || task.fault || task.done !== null) && (
+    <Dialog
+      title={reading?.file.name ?? (task.fault ? 'This file cannot be imported' : 'Reading the file…')}
+      onClose={close}
+    >
       {reading ? (
         <Text>{words.slice(0, WORDS_SHOWN).join(', ') + more || 'This file has no words.'}</Text>
       ) : null}
