@@ -39,7 +39,7 @@ test.concurrent('Hermes reads list files as Node does', async () => {
     name,
     bytes: [...readFileSync(new URL(`../../packages/engine/src/words/fixtures/${name}`, import.meta.url))],
   }));
-  const [node, hermes] = await onBoth('./reading.js', 'readEach', files);
+  const [node, hermes] = await onBoth('../../bench/workloads/reading.js', 'readEach', files);
   expect(node.map(({ entries }) => entries.length)).toEqual([5, 5, 5, 2]);
   expect(hermes).toEqual(node);
 });
