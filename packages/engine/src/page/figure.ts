@@ -96,22 +96,22 @@ export function figureWithList(figure: Figure, list: List, style: Style): Block 
     const largest = widthWithin(figure, area);
     if (largest < figure.minWidth) return null;
     const sizes = typeSizes(list, area, style);
-    // A tall, narrow page has room to spare under the figure, and larger type uses it.
-    for (
-      let size = Math.max(USUAL_LIST_TYPE[list.kind], Math.floor(Math.min(area.width, area.height) / 30));
-      size > sizes[0];
-      size--
-    ) {
-      const roomy = arrangements(figure, list, size, area, style).find(
-        ({ figureWidth }) => figureWidth >= largest,
-      );
-      if (roomy) return [roomy.part];
+
+    // A page with room to spare under the whole figure uses it for larger type.
+    function enlarged(fitting: Arrangement, size: number): Part {
+      const most = Math.max(USUAL_LIST_TYPE[list.kind], Math.min(area.width, area.height) / 30);
+      const larger =
+        size + 1 <= most &&
+        arrangements(figure, list, size + 1, area, style).find(({ figureWidth }) => figureWidth === largest);
+      return larger ? enlarged(larger, size + 1) : fitting.part;
     }
+
     let best: Arrangement | undefined;
     for (const [shrunk, size] of sizes.entries()) {
       for (const arrangement of arrangements(figure, list, size, area, style)) {
         if (!best || arrangement.figureWidth > best.figureWidth + 0.01) best = arrangement;
       }
+      if (shrunk === 0 && best?.figureWidth === largest) return [enlarged(best, size)];
       // The smaller the type gets, the more the figure gives way too.
       const share = GENEROUS - ((GENEROUS - CRAMPED) * shrunk) / (sizes.length - 1);
       if (best && best.figureWidth >= Math.max(figure.minWidth, largest * share)) return [best.part];

@@ -17,7 +17,7 @@ import {
 import type { FindStrays } from './strays';
 
 /** About two seconds on Hermes. */
-const WORK_LIMIT = 17_000_000;
+const WORK_LIMIT = 20_000_000;
 const WORK_PER_YIELD = 100_000;
 /** A long word can get shut out for good, so the search starts afresh now and then. */
 const WORK_PER_START = 4_000_000;
@@ -120,6 +120,7 @@ export function liftOneOf(board: Board, cells: number[], random: Random): boolea
   const through = board.words.flatMap((_, word) =>
     cells.some((cell) => covers(board, word, cell)) ? [word] : [],
   );
+  board.work += 10 * board.words.length;
   if (through.length > 0) lift(board, through[random.below(through.length)]);
   return through.length > 0;
 }
@@ -181,7 +182,7 @@ export function* arrange(board: Board, findStrays: FindStrays, random: Random): 
     const rise = Math.max(0, energy(after) - energyBefore) / TEMPERATURE / 4 + 1;
     if (random.fraction() * rise * rise * rise * rise < 1) absent = after;
     else restore(board, before);
-    board.work += 8 * words.length + (roomy ? size * size : 0);
+    board.work += words.length * words.length + (roomy ? size * size : 0);
   }
 
   for (let starts = 0; best.absent > 0 && board.work < WORK_LIMIT;) {

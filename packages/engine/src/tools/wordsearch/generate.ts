@@ -7,7 +7,7 @@ import { stepsOf, type WordSearch, type WordSearchRules } from './puzzle';
 import { strayFinder, type FindStrays } from './strays';
 
 const REDRAW_ROUNDS = 4;
-const FILL_WORK_LIMIT = 4_000_000;
+const FILL_WORK_LIMIT = 8_000_000;
 
 /** Fills the empty cells so that no stray word can be read. Where no letter will do, a word gives way. */
 function* fill(board: Board, findStrays: FindStrays, alphabet: string, random: Random): Job<Uint16Array> {

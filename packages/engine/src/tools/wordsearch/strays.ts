@@ -33,8 +33,11 @@ export type FindStrays = (letters: Uint16Array, through?: number) => number[][];
 export function strayFinder(board: Board, lists: (readonly string[])[]): FindStrays {
   const { size } = board;
   const roots = lists.map(trieOf);
-  const withinOneWord = (first: number, last: number) =>
-    board.words.some((_, word) => covers(board, word, first) && covers(board, word, last));
+
+  function withinOneWord(first: number, last: number): boolean {
+    board.work += 5 * board.words.length;
+    return board.words.some((_, word) => covers(board, word, first) && covers(board, word, last));
+  }
 
   function readFrom(
     letters: Uint16Array,
