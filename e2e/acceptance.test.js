@@ -1,12 +1,48 @@
 import { expect } from '@playwright/test';
 import { gridIn, inkShare, readPdf } from '../packages/engine/src/export/testing/readPdf';
-import { drive, TEN_WORDS, test } from './app.js';
+import { CLUE_LINES, drive, TEN_WORDS, test } from './app.js';
 
 test('check 1: a fresh install shows “No projects yet” and the tool buttons', async ({ app, page }) => {
   await page.goto('/');
   await app.see('No projects yet');
   await app.tap(/^Word Search: /);
   await expect(app.box).toBeVisible();
+});
+
+test('check 2: eight pairs in 15×15 give numbered Across and Down clues, and every word crosses another', async ({
+  app,
+}) => {
+  await app.start('Crossword');
+  await app.clueBox.fill(CLUE_LINES.slice(0, 8).join('\n'));
+  await app.choose('Grid', '15×15');
+  await app.tap('Generate');
+  await app.see('8 of 8 words placed · 15×15');
+  await expect(app.control('Zoom in on page 1 of 2').locator('canvas')).toBeVisible();
+  await app.tap('Export');
+  const text = readPdf((await app.download('Export PDF')).path).text(1);
+  const [{ payload }] = await app.records('projects');
+  const cellsOf = ({ word, row, col, dir }) =>
+    [...word].map((_, at) => (dir === 'down' ? `${row + at},${col}` : `${row},${col + at}`));
+  const all = payload.layout.flatMap(cellsOf);
+  expect(text).toMatch(/Across +Down/);
+  expect(payload.layout).toHaveLength(8);
+  for (const placement of payload.layout) {
+    const { clue } = payload.entries.find(({ word }) => word.toUpperCase() === placement.word);
+    expect(text).toMatch(new RegExp(`\\b${placement.number} +${clue}`));
+    expect(cellsOf(placement).some((cell) => all.indexOf(cell) !== all.lastIndexOf(cell))).toBe(true);
+  }
+});
+
+test('check 3: HELLO1 gets “Letters only”, and blocks Save and Generate', async ({ app }) => {
+  await app.start('Crossword');
+  await app.control('Word 1', 'textbox').fill('HELLO1');
+  await app.see('Letters only');
+  for (const action of ['Generate', 'Save']) {
+    await app.tap(action);
+    await app.see('Fix the fault marked in red first.');
+    await app.tap('Dismiss');
+  }
+  expect(await app.records('projects')).toEqual([]);
 });
 
 test('check 4: ten words in 12×12 in all directions are each at their stored placement', async ({ app }) => {

@@ -1,7 +1,12 @@
 // What the browser tests do, in a user's words.
+import { readFileSync } from 'node:fs';
 import { expect, test as base } from '@playwright/test';
 
 export const TEN_WORDS = 'Mercury Venus Earth Mars Jupiter Saturn Uranus Neptune Comet Orbit'.split(' ');
+
+export const CLUE_LINES = readFileSync(new URL('../examples/solar-system.txt', import.meta.url), 'utf8')
+  .trim()
+  .split('\n');
 
 export function drive(page) {
   const control = (name, role = 'button') => page.getByRole(role, { name, exact: true });
@@ -11,6 +16,7 @@ export function drive(page) {
     tap: (name, role) => control(name, role).click(),
     see: (text) => expect(page.getByText(text).locator('visible=true').first()).toBeVisible(),
     box: control('Type or paste words', 'textbox'),
+    clueBox: control('Paste lines of WORD – clue', 'textbox'),
     rows: page.getByRole('button', { name: /^Open / }),
     async choose(tab, ...options) {
       await app.tap(tab, 'tab');
@@ -20,11 +26,11 @@ export function drive(page) {
       await app.tap('Style', 'tab');
       await control('Title', 'textbox').fill(title);
     },
-    async start() {
+    async start(tool = 'Word Search') {
       await page.goto('/');
       await app.tap('New project');
-      await app.tap(/^Word Search: /);
-      await expect(app.box).toBeVisible();
+      await app.tap(new RegExp(`^${tool}: `));
+      await expect(control('Generate')).toBeVisible();
     },
     async make(title) {
       await app.start();

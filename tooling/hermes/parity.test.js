@@ -21,6 +21,16 @@ test.concurrent('Hermes makes the same word searches as Node from the same seeds
   expect(hermes).toEqual(node);
 });
 
+test.concurrent('Hermes makes the same crosswords as Node from the same seeds', async () => {
+  const [node, hermes] = await onBoth('../../bench/workloads/crossword.js', 'makeEach', [
+    { words: lists[0].words.slice(0, 34), size: 13 },
+    { words: lists[0].words.slice(0, 10), size: 'auto', versions: 2 },
+    ...FOREIGN.slice(0, 2),
+  ]);
+  expect(node[0].layout.length).toBeGreaterThan(15);
+  expect(hermes).toEqual(node);
+});
+
 test.concurrent('Hermes writes a PDF of the same pages', async () => {
   const puzzles = await runOn(
     'node',

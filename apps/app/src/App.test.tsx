@@ -97,6 +97,24 @@ test('an imported list’s bad line is named, and is mended without leaving its 
   expect(await screen.findByText(/3 of 3 words placed/)).toBeOnTheScreen();
 });
 
+test('a crossword is typed in rows, and its words go on to a word search', async () => {
+  await render(<App />);
+  await tap(/^Crossword: /);
+  for (const [at, word] of ['Cat', 'Cow', 'Owl'].entries()) {
+    await fireEvent.changeText(await screen.findByLabelText(`Word ${at + 1}`), word);
+    await fireEvent.changeText(screen.getByLabelText(`Clue ${at + 1}`), 'An animal');
+  }
+  await tap('Generate');
+  await screen.findByText(/3 of 3 words placed · 9×9/);
+  await tap('Make a word search from these words');
+  expect(await screen.findByRole('heading', { name: 'Word Search' })).toBeOnTheScreen();
+  expect((await library.listDrafts()).map(({ project }) => project.payload.words)).toContainEqual([
+    'Cat',
+    'Cow',
+    'Owl',
+  ]);
+});
+
 test('the preview draws through the phone’s canvas', async () => {
   await makePuzzle();
   await fireEvent(screen.getByTestId('desk'), 'layout', {

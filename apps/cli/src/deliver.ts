@@ -54,7 +54,8 @@ export async function deliver(project: Project, flags: PrintFlags, defaultStem: 
   );
   const { summary, warnings } = toolOf(project).report(project.payload);
   for (const { message, remedies } of warnings) {
-    console.error(`warning: ${[message, ...remedies.map(({ label }) => label)].join('. ')}.`);
+    const advice = remedies.map(({ label, flag }) => `${label} (${flag})`);
+    console.error(`warning: ${[message, ...advice].join('. ')}.`);
   }
   console.error(`Wrote ${written.join(', ')} (${summary}, seed ${project.payload.seed}).`);
 }

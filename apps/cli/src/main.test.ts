@@ -119,3 +119,46 @@ test.each([
   expect(stderr).not.toMatch(/\n +at /);
   expect([readdirSync(folder), readFileSync(at('a.pdf'), 'utf8')]).toEqual([before, 'older']);
 });
+
+const CLUES = join(import.meta.dirname, '../../../examples/solar-system.txt');
+const project = (name) => JSON.parse(readFileSync(at(name), 'utf8'));
+
+test('a crossword’s versions are one PDF, and their keys another', () => {
+  const flags = '--versions 3 --solutions separate --word-bank --instructions --language es -o a.pdf';
+  expect(run(`crossword ${flags}`, CLUES)).toMatchObject({
+    status: 0,
+    stderr: expect.stringContaining('15 of 15'),
+  });
+  const [pdf, keys] = ['a.pdf', 'a-answers.pdf'].map((name) => readPdf(at(name)));
+  expect([pdf.sizes.length, keys.sizes.length]).toEqual([3, 1]);
+  expect(pdf.text(3)).toMatch(/Resuelve las pistas[^]*Horizontales[^]*Banco de palabras/);
+  expect(keys.text(1)).toMatch(/Versión A[^]*Versión B[^]*Versión C/);
+  expect(inkShare(keys.image(1, 72))).toBeGreaterThan(0.02);
+});
+
+test('a crossword names the words that it left out, the flags to try, and the line that lacks a clue', () => {
+  const { status, stderr } = run('crossword --size 9 -o a.json', CLUES);
+  expect(status).toBe(0);
+  expect(stderr).toMatch(/words did not fit: .*--size auto.*--long-search/);
+  expect(project('a.json')).toMatchObject({ tool: 'crossword', payload: { gridSize: 9 } });
+  expect(run('crossword list.txt -o b.pdf')).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('list.txt, line 2, “Ice giant”: Add a clue'),
+  });
+  expect(readdirSync(folder).sort()).toEqual(['a.json', 'list.txt']);
+});
+
+test('one word puzzle’s project is the list for another', () => {
+  run('crossword --title Sky --language fr -o a.json', CLUES);
+  run('wordsearch a.json --list-clues -o b.json');
+  run('crossword b.json --theme bold -o c.json');
+  const [a, b, c] = ['a', 'b', 'c'].map((name) => project(`${name}.json`).payload);
+  expect(b).toMatchObject({
+    title: 'Sky',
+    language: 'fr',
+    keepAccents: false,
+    listClues: true,
+    unplaced: [],
+  });
+  expect(c).toMatchObject({ entries: a.entries, title: 'Sky', theme: 'bold' });
+});

@@ -2,6 +2,7 @@
 import { UserError } from '@puzzle-book/engine/core/errors';
 import { Command } from 'commander';
 import { version } from '../../../package.json';
+import { crosswordCommand } from './commands/crossword';
 import { exportCommand } from './commands/export';
 import { serveCommand } from './commands/serve';
 import { wordSearchCommand } from './commands/wordsearch';
@@ -10,6 +11,7 @@ const program = new Command('puzzle-book')
   .description('Make print-ready puzzles. With no command, it serves the app in a browser.')
   .version(version)
   .addCommand(serveCommand, { isDefault: true })
+  .addCommand(crosswordCommand)
   .addCommand(wordSearchCommand)
   .addCommand(exportCommand);
 

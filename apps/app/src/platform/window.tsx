@@ -7,6 +7,8 @@ import type { PickedFile } from './pickFile';
 
 export type Shortcuts = Record<'save' | 'undo' | 'redo', () => void>;
 
+export type OnDrop = (file: Promise<PickedFile>) => void;
+
 export interface ModalLayerProps {
   label: string;
   onEscape: () => void;
@@ -22,7 +24,7 @@ export const scheduler: Scheduler = {
 
 export const useShortcuts: (shortcuts: Shortcuts | null) => void = () => undefined;
 
-export const useDroppedFile: (onDrop: (file: Promise<PickedFile>) => void) => void = () => undefined;
+export const useDroppedFile: (onDrop: OnDrop | null) => void = () => undefined;
 
 /** Asks before the tab closes while `atRisk` says that work would be lost. */
 export const useCloseGuard: (atRisk: () => boolean) => void = () => undefined;

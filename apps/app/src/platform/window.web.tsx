@@ -3,15 +3,16 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Modal } from 'react-native';
 import type { Routes } from '../routes';
-import { readPicked, type PickedFile } from './pickFile';
-import type { ModalLayerProps, Shortcuts } from './window';
+import { readPicked } from './pickFile';
+import type { ModalLayerProps, OnDrop, Shortcuts } from './window';
 
 /** The screen is in the query, not the path, so that a reload works on any static host. */
 export const linking: LinkingOptions<Routes> | undefined = {
   prefixes: [],
   getPathFromState({ routes }) {
     const query = new URLSearchParams();
-    const editor = routes.find((route) => route.name === 'Editor')?.params as Routes['Editor'] | undefined;
+    const editor = routes.filter((route) => route.name === 'Editor').at(-1)?.params as
+      Routes['Editor'] | undefined;
     const top = routes[routes.length - 1].name;
     if (editor) query.set('project', editor.id);
     if (editor?.tool) query.set('tool', editor.tool);
@@ -68,13 +69,13 @@ export function useShortcuts(shortcuts: Shortcuts | null): void {
   });
 }
 
-export function useDroppedFile(onDrop: (file: Promise<PickedFile>) => void): void {
+export function useDroppedFile(onDrop: OnDrop | null): void {
   useWindowEvent('dragover', (event) => event.preventDefault());
   useWindowEvent('drop', (event) => {
     const file = event.dataTransfer?.files[0];
     if (!file) return;
     event.preventDefault();
-    onDrop(readPicked(file.name, file.size, async () => new Uint8Array(await file.arrayBuffer())));
+    onDrop?.(readPicked(file.name, file.size, async () => new Uint8Array(await file.arrayBuffer())));
   });
 }
 

@@ -1,11 +1,8 @@
 import { UserError } from '@puzzle-book/engine/core/errors';
-import { firstUnprintable } from '@puzzle-book/engine/core/printable';
 import type { Project } from '@puzzle-book/engine/library/project';
 import type { Page } from '@puzzle-book/engine/page/model';
 import { pagesOf } from '@puzzle-book/engine/tools/make';
-import type { BasePayload } from '@puzzle-book/engine/tools/tool';
-import { LONGEST_TITLE } from '@puzzle-book/engine/tools/validation';
-import { tidyText } from '@puzzle-book/engine/words/entries';
+import { withoutFaultyTexts } from '@puzzle-book/engine/tools/validation';
 import type { Session } from './session';
 
 export interface Preview {
@@ -16,15 +13,9 @@ export interface Preview {
 
 const previews = new WeakMap<Project, Preview>();
 
-/** A title's fault is shown at its field, and the page stays in view meanwhile. */
-export const withPrintableTitle = <Payload extends BasePayload>(payload: Payload): Payload => ({
-  ...payload,
-  title: firstUnprintable(tidyText(payload.title)) ? '' : payload.title.slice(0, LONGEST_TITLE),
-});
-
 function layOut({ tool, shop }: Session, { payload, pageSetup }: Project): Preview {
   try {
-    const { pages, answerPages } = pagesOf(tool, withPrintableTitle(payload), pageSetup, shop.fonts);
+    const { pages, answerPages } = pagesOf(tool, withoutFaultyTexts(tool, payload), pageSetup, shop.fonts);
     return { pages: [...pages, ...answerPages] };
   } catch (error) {
     if (error instanceof UserError) return { pages: [], refusal: error.message };

@@ -6,7 +6,7 @@ import type { PageSetup } from '@puzzle-book/engine/page/setup';
 import { withSettings } from '@puzzle-book/engine/tools/make';
 import { toolOf } from '@puzzle-book/engine/tools/registry';
 import type { BasePayload, Tool } from '@puzzle-book/engine/tools/tool';
-import { createStore } from 'zustand';
+import { createStore, type StoreApi } from 'zustand';
 import type { PrintShop } from '../printShop';
 import { createDraftKeeper } from './draftKeeper';
 import { record, redo, startHistory, undo, type History } from './history';
@@ -33,12 +33,27 @@ export interface Opening {
 export const isDirty = ({ history, clean, typed }: SessionState<BasePayload>): boolean =>
   history.present !== clean || typed.trim() !== '';
 
-export type Session<Payload extends BasePayload = BasePayload> = ReturnType<typeof createSession<Payload>>;
+/** The members are methods so that a session of any tool can be passed as a plain `Session`. */
+export interface Session<Payload extends BasePayload = BasePayload> {
+  tool: Tool<Payload>;
+  shop: PrintShop;
+  store: Omit<StoreApi<SessionState<Payload>>, 'setState'>;
+  drafts: ReturnType<typeof createDraftKeeper>;
+  project(): Project<Payload>;
+  update(state: Partial<SessionState<Payload>>): void;
+  setPayload(payload: Payload): void;
+  /** `field` makes one undo step of a run of typing. */
+  set(settings: Partial<Payload>, field?: string): void;
+  setPage(settings: Partial<PageSetup>, field?: string): void;
+  undo(): void;
+  redo(): void;
+  discard(): Promise<void>;
+}
 
 export function createSession<Payload extends BasePayload>(
   { base, draft, ...opening }: Opening,
   shop: PrintShop,
-) {
+): Session<Payload> {
   const opened = opening.project as Project<Payload>;
   const tool = toolOf(opened) as Tool<Payload>;
   const store = createStore<SessionState<Payload>>(() => ({
@@ -81,11 +96,8 @@ export function createSession<Payload extends BasePayload>(
     project,
     update,
     setPayload,
-    /** `field` makes one undo step of a run of typing. */
-    set: (settings: Partial<Payload>, field?: string) =>
-      setPayload(withSettings(tool, project().payload, settings), field),
-    setPage: (settings: Partial<PageSetup>, field?: string) =>
-      change({ pageSetup: { ...project().pageSetup, ...settings } }, field),
+    set: (settings, field) => setPayload(withSettings(tool, project().payload, settings), field),
+    setPage: (settings, field) => change({ pageSetup: { ...project().pageSetup, ...settings } }, field),
     undo: () => update({ history: undo(store.getState().history) }),
     redo: () => update({ history: redo(store.getState().history) }),
     discard(): Promise<void> {

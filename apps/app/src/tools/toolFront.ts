@@ -1,6 +1,5 @@
 import type { BasePayload, Tool } from '@puzzle-book/engine/tools/tool';
 import type { Problem } from '@puzzle-book/engine/tools/validation';
-import type { WordList } from '@puzzle-book/engine/words/readList';
 import type { ReactNode } from 'react';
 import type { Session } from '../session/session';
 
@@ -26,9 +25,10 @@ export interface ToolFront<Payload extends BasePayload = BasePayload> {
   icon: string;
   colors: { ink: string; wash: string };
   tabs: Tab<Payload>[];
-  /** Adds a list that was typed, pasted or imported. */
-  addList(session: Session<Payload>, list: WordList): void;
 }
 
 export const faultOf = (problems: Problem[], path: string): string | undefined =>
   problems.find((problem) => problem.path === path)?.message;
+
+/** For a panel that several tools share, and that sets only the fields which they all have. */
+export const setterOf = <Shared extends BasePayload>(session: Session): Session<Shared>['set'] => session.set;

@@ -1,8 +1,12 @@
+import type { ComponentRef, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { Labeled } from './layout';
 import { FONT, RADIUS, usePalette } from './theme';
 
+export type InputHandle = ComponentRef<typeof TextInput>;
+
 interface Props extends TextInputProps {
+  ref?: Ref<InputHandle>;
   label: string;
   fault?: string;
 }

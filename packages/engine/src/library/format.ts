@@ -3,9 +3,10 @@ import { strFromU8, strToU8 } from 'fflate';
 import { string, type Schema } from 'yup';
 import { UserError } from '../core/errors';
 import { shapeFault } from '../tools/validation';
+import { MIGRATIONS } from './migrations';
 
-/** Raise this with any change that an older release could not read, and migrate in `decodeRecord`. */
-export const FORMAT_VERSION = 1;
+/** Raise this with any change that an older release could not read, and add to `migrations.ts`. */
+export const FORMAT_VERSION = 2;
 
 export class TooNew extends UserError {
   constructor() {
@@ -45,6 +46,6 @@ export function decodeRecord(bytes: Uint8Array): object {
   }
   const { formatVersion, ...record } = Object(parsed) as { formatVersion?: unknown };
   if (typeof formatVersion === 'number' && formatVersion > FORMAT_VERSION) throw new TooNew();
-  if (formatVersion !== FORMAT_VERSION) throw new Damaged('no formatVersion');
-  return record;
+  if (!Number.isInteger(formatVersion) || Number(formatVersion) < 1) throw new Damaged('no formatVersion');
+  return MIGRATIONS.slice(Number(formatVersion) - 1).reduce((older, migrate) => migrate(older), record);
 }

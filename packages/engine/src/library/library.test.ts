@@ -152,7 +152,7 @@ test.each(['', '{"formatVersion":1,"rows":[["main.1",null]]}', '[[', '{"formatVe
 
 test.each([
   ['damaged', (text) => text.slice(0, 99)],
-  ['newer version', (text) => text.replace('"formatVersion":1', '"formatVersion":2')],
+  ['newer version', (text) => text.replace(/"formatVersion":\d+/, '"formatVersion":999')],
   ['newer version', (text) => text.replace('"wordsearch"', '"hologram"')],
 ])('a record that is %s is reported and kept, and the others open', async (reason, spoil) => {
   const { library, disk } = await stocked();

@@ -1,7 +1,8 @@
 // Shares a page between a grid and its list.
 import type { Block, Part } from './block';
 import { setList, type List } from './list';
-import { group, type Item, type Size } from './model';
+import type { Item, Size } from './model';
+import { sideBySide, stacked } from './parts';
 import type { Style } from './style';
 
 /** A drawing that scales, such as a grid. */
@@ -10,13 +11,15 @@ export interface Figure {
   aspect: number;
   /** Any narrower, and its type would be too small. */
   minWidth: number;
+  /** For a figure that is written in: rather than shrink under this, it sends its list to another page. */
+  easyWidth?: number;
   maxWidth: number;
   draw: (width: number) => Item[];
 }
 
 /** The figure keeps this share of its largest size before the list's type starts to shrink. */
 const GENEROUS = 0.88;
-/** Rather than shrink under this share, the figure sends the list on to another page. */
+/** The share that stands in for `easyWidth`. */
 const CRAMPED = 0.6;
 const SMALLEST_EASY_LIST_TYPE = 8;
 const USUAL_LIST_TYPE = { words: 14, sentences: 12 };
@@ -35,25 +38,6 @@ export function figureAlone(figure: Figure): Block {
   return (area) => {
     const width = widthWithin(figure, area);
     return width >= figure.minWidth ? [figurePart(figure, width)] : null;
-  };
-}
-
-function stacked(top: Part, bottom: Part, gap: number): Part {
-  const width = Math.max(top.width, bottom.width);
-  const centered = (part: Part, y: number) => group((width - part.width) / 2, y, part.draw());
-  const below = top.height + gap;
-  return {
-    width,
-    height: bottom.height > 0 ? below + bottom.height : top.height,
-    draw: () => [centered(top, 0), centered(bottom, below)],
-  };
-}
-
-function sideBySide(left: Part, right: Part, gap: number): Part {
-  return {
-    width: left.width + gap + right.width,
-    height: Math.max(left.height, right.height),
-    draw: () => [...left.draw(), group(left.width + gap, 0, right.draw())],
   };
 }
 
@@ -106,6 +90,8 @@ export function figureWithList(figure: Figure, list: List, style: Style): Block 
       return larger ? enlarged(larger, size + 1) : fitting.part;
     }
 
+    const cramped = Math.min(largest, figure.easyWidth ?? largest * CRAMPED);
+    const generous = Math.max(cramped, largest * GENEROUS);
     let best: Arrangement | undefined;
     for (const [shrunk, size] of sizes.entries()) {
       for (const arrangement of arrangements(figure, list, size, area, style)) {
@@ -113,8 +99,8 @@ export function figureWithList(figure: Figure, list: List, style: Style): Block 
       }
       if (shrunk === 0 && best?.figureWidth === largest) return [enlarged(best, size)];
       // The smaller the type gets, the more the figure gives way too.
-      const share = GENEROUS - ((GENEROUS - CRAMPED) * shrunk) / (sizes.length - 1);
-      if (best && best.figureWidth >= Math.max(figure.minWidth, largest * share)) return [best.part];
+      const wanted = generous - ((generous - cramped) * shrunk) / (sizes.length - 1);
+      if (best && best.figureWidth >= Math.max(figure.minWidth, wanted - 0.01)) return [best.part];
     }
     if (!overflow) return null;
     const size = sizes[Math.floor(sizes.length / 2)];
@@ -127,3 +113,9 @@ export function figureWithList(figure: Figure, list: List, style: Style): Block 
     return parts && [parts.length > 0 ? stacked(whole, parts[0], gap) : whole, ...parts.slice(1)];
   };
 }
+
+/** For an answer: a page of its own has room for the list, but the list is not worth a second page. */
+export const figureWithListIfRoom =
+  (figure: Figure, list: List, style: Style): Block =>
+  (area, overflow) =>
+    (overflow && figureWithList(figure, list, style)(area, null)) ?? figureAlone(figure)(area, null);

@@ -13,7 +13,7 @@ export interface ListEntry {
 }
 
 export interface ListSection {
-  /** May be empty. */
+  /** May be empty in a list of one section. */
   heading: string;
   entries: ListEntry[];
 }
@@ -26,6 +26,7 @@ export interface List {
 
 interface ListRow extends Row {
   lines: string[];
+  /** `null` for a heading. One without lines carries on the rule of the column before. */
   entry: ListEntry | null;
 }
 
@@ -45,20 +46,29 @@ const ENTRY_GAP = 0.3;
 const COLUMN_GAP = 1.4;
 const SENTENCE_COLUMN = 15;
 const TICK_BOX = 0.68;
+const HEIGHT_FOR_SECTIONS = 5;
 
 const MOST_COLUMNS = 5;
 const FEWEST_ROWS = 4;
 
-/** Sections start their own columns where that costs little height. */
+/** A section in columns of its own, all under its heading. */
+function underHeading([heading, ...rows]: ListRow[], count: number): ListRow[][] {
+  return balanceColumns(rows, count).map((column, at) => [
+    at === 0 ? heading : { ...heading, lines: [] },
+    ...column,
+  ]);
+}
+
+/** Two sections keep to their own columns where that costs little height. */
 function arrange(sections: ListRow[][], count: number, size: number): ListRow[][] {
   const tallest = (columns: ListRow[][]) => Math.max(0, ...columns.map(heightOf));
-  const flowing = balanceColumns(sections.flat(), count);
-  if (sections.length !== 2) return flowing;
-  for (let first = 1; first < count; first++) {
-    const apart = [...balanceColumns(sections[0], first), ...balanceColumns(sections[1], count - first)];
-    if (tallest(apart) <= tallest(flowing) + 3.5 * size) return apart;
+  let best = balanceColumns(sections.flat(), count);
+  let limit = tallest(best) + HEIGHT_FOR_SECTIONS * size;
+  for (let first = 1; first < count && sections.length === 2; first++) {
+    const apart = [...underHeading(sections[0], first), ...underHeading(sections[1], count - first)];
+    if (tallest(apart) < limit) [best, limit] = [apart, tallest(apart)];
   }
-  return flowing;
+  return best;
 }
 
 export function setList(list: List, size: number, width: number, style: Style): SetList {
@@ -99,10 +109,10 @@ export function setList(list: List, size: number, width: number, style: Style): 
         const baseline = top + size * 1.02;
         if (!entry) {
           const y = baseline + size * 0.55;
-          items.push(...drawText(lines[0], { ...bold, size: size * 1.1 }, x, y));
-          items.push(
-            stroked(line(x, y + size * 0.45, x + pitch - gap - 2 * inset, y + size * 0.45), HAIRLINE),
-          );
+          const end = x + pitch - gap - 2 * inset;
+          const rule = line(lines.length > 0 ? x : end - pitch, y + size * 0.45, end, y + size * 0.45);
+          items.push(...lines.flatMap((text) => drawText(text, { ...bold, size: size * 1.1 }, x, y)));
+          items.push(stroked(rule, HAIRLINE));
         } else {
           const side = TICK_BOX * size - HAIRLINE;
           const boxTop = baseline - (style.regular.capHeight * size + side) / 2;
@@ -132,6 +142,9 @@ export function setList(list: List, size: number, width: number, style: Style): 
       if (taken === 0 && parts.length > 0) return null;
       parts.push(partOf(taken === rows.length ? balanceColumns(rows, count) : columns));
       rows = rows.slice(taken);
+      // A new page says again which section it is in.
+      const heading = sections.find((section) => section.indexOf(rows[0]) > 0)?.[0];
+      if (heading && !heading.entry) rows = [heading, ...rows];
     }
     return parts;
   }

@@ -1,3 +1,4 @@
+import { chunks } from '../core/chunks';
 import { UserError } from '../core/errors';
 import { millimeters } from '../core/units';
 import type { Part, Printout, Sheet } from './block';
@@ -24,12 +25,6 @@ const ANSWER_DENSITIES = [12, 9, 6, 4, 2, 1];
 const OVERHANG = 1;
 
 const dotted = (...texts: string[]) => texts.filter(Boolean).join(' · ');
-
-function chunks<Value>(list: readonly Value[], size: number): Value[][] {
-  return Array.from({ length: Math.ceil(list.length / size) }, (_, at) =>
-    list.slice(at * size, (at + 1) * size),
-  );
-}
 
 /** All of the lists joined, or `null` if any is. */
 const all = <Value>(lists: (Value[] | null)[]): Value[] | null =>

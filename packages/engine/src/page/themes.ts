@@ -1,5 +1,5 @@
 import type { FamilyId, Weight } from './families';
-import type { Item, Path } from './model';
+import { BLACK, type Color, type Item, type Path } from './model';
 import { filled, HAIRLINE, joined, line, polygon, rectangle, stroked } from './shapes';
 import type { Align } from './text';
 
@@ -19,10 +19,12 @@ export interface Theme {
   frame: (width: number, height: number) => Item[];
   /** The share of its side by which a small box, such as a tick box, is rounded. */
   rounding: number;
+  /** A grid that is written in: its lines between cells and round groups of them, and its dead squares. */
+  ruling: { thin: number; thick: number; tint: Color; block: Color };
 }
 
 /** Borders thin down with the grid, so that a quarter-page answer is not all frame. */
-const scaled = (points: number, width: number) =>
+export const scaled = (points: number, width: number): number =>
   Math.max(HAIRLINE, points * Math.min(1, 0.25 + width / 600));
 
 /** The room that every theme's frame stays within. */
@@ -55,6 +57,7 @@ export const THEMES = {
       border(width, height, scaled(4.4, width), HAIRLINE),
     ],
     rounding: 0,
+    ruling: { thin: HAIRLINE, thick: 2, tint: BLACK, block: '#8c8c8c' },
   },
   bold: {
     name: 'Bold',
@@ -68,6 +71,7 @@ export const THEMES = {
     gridWeight: 'bold',
     frame: (width, height) => [border(width, height, 0, scaled(5, width))],
     rounding: 0,
+    ruling: { thin: 1.3, thick: 3.4, tint: BLACK, block: BLACK },
   },
   rounded: {
     name: 'Rounded',
@@ -85,6 +89,7 @@ export const THEMES = {
     gridWeight: 'regular',
     frame: (width, height) => [border(width, height, 0, scaled(2.4, width), width / 28)],
     rounding: 0.5,
+    ruling: { thin: 1, thick: 2.2, tint: '#595959', block: '#b3b3b3' },
   },
   minimal: {
     name: 'Minimal',
@@ -95,6 +100,7 @@ export const THEMES = {
       stroked(joined([HAIRLINE / 2, height - HAIRLINE / 2].map((y) => line(0, y, width, y))), HAIRLINE),
     ],
     rounding: 0.2,
+    ruling: { thin: HAIRLINE, thick: 1.1, tint: '#8c8c8c', block: '#d9d9d9' },
   },
 } satisfies Record<string, Theme>;
 

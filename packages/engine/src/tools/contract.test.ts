@@ -31,8 +31,12 @@ describe.each(TOOLS)('$name', (tool) => {
     expect(tool.report(made).warnings).toEqual([]);
   });
 
-  test('generating changes only the fields that `blank` names', () => {
-    expect({ ...made, ...tool.blank }).toEqual({ ...example, seed: 7 });
+  test('generating changes no setting that the user chose, and `blank` takes the puzzle away', () => {
+    expect(made).toMatchObject(tool.example);
+    expect(tool.recipe(made)).toEqual(tool.recipe(example));
+    expect(tool.isGenerated(made)).toBe(true);
+    expect(tool.isGenerated({ ...made, ...tool.blank })).toBe(false);
+    expect(finish(makePuzzle(tool, { ...made, ...tool.blank }))).toEqual(made);
   });
 
   test('a stored puzzle comes back the same', () => {

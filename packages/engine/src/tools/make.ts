@@ -20,6 +20,9 @@ export function* makePuzzle<Payload extends BasePayload>(
   return made;
 }
 
+export const sameRecipe = <Payload extends BasePayload>(tool: Tool<Payload>, one: Payload, other: Payload) =>
+  JSON.stringify(tool.recipe(one)) === JSON.stringify(tool.recipe(other));
+
 /** The payload with these settings. Its puzzle stays unless it was made from one of them. */
 export function withSettings<Payload extends BasePayload>(
   tool: Tool<Payload>,
@@ -27,8 +30,7 @@ export function withSettings<Payload extends BasePayload>(
   settings: Partial<Payload>,
 ): Payload {
   const changed = { ...payload, ...settings };
-  const sameRecipe = JSON.stringify(tool.recipe(changed)) === JSON.stringify(tool.recipe(payload));
-  return sameRecipe ? changed : { ...changed, ...tool.blank };
+  return sameRecipe(tool, changed, payload) ? changed : { ...changed, ...tool.blank };
 }
 
 /** The pages of a payload. Before it is generated, they are its empty form. */

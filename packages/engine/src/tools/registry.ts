@@ -1,7 +1,8 @@
+import { crosswordTool } from './crossword/tool';
 import type { Tool } from './tool';
 import { wordSearchTool } from './wordsearch/tool';
 
-export const TOOLS: readonly Tool[] = [wordSearchTool];
+export const TOOLS: readonly Tool[] = [crosswordTool, wordSearchTool];
 
 export const findTool = (id: unknown): Tool | undefined => TOOLS.find((tool) => tool.id === id);
 

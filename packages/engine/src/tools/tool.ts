@@ -12,7 +12,8 @@ export interface BasePayload extends StyleSettings {
 /** Something that the user should know of a finished puzzle, with changes that may put it right. */
 export interface Warning<Payload> {
   message: string;
-  remedies: { label: string; change: Partial<Payload> }[];
+  /** `label` is for a button, and `flag` says the same to the command's user. */
+  remedies: { label: string; flag: string; change: Partial<Payload> }[];
 }
 
 export interface Report<Payload> {

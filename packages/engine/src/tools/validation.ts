@@ -1,4 +1,4 @@
-import { boolean, number, string, ValidationError, type Schema, type TestConfig } from 'yup';
+import { boolean, getIn, number, string, ValidationError, type Schema, type TestConfig } from 'yup';
 import { LANGUAGES } from '../core/language';
 import { printingFault } from '../core/printable';
 import { MAX_SEED } from '../core/random';
@@ -91,6 +91,27 @@ function validate(schema: Schema, value: unknown, rules: boolean): Problem[] {
 export const shapeFault = (schema: Schema, value: unknown): string | undefined =>
   validate(schema, value, false)[0]?.message;
 
+// An editor asks several times for each change.
+const knownProblems = new WeakMap<BasePayload, Problem[]>();
+
 /** What the user must put right in a well-shaped payload. */
-export const problemsOf = (tool: Tool, payload: BasePayload): Problem[] =>
-  validate(tool.schema, payload, true);
+export function problemsOf(tool: Tool, payload: BasePayload): Problem[] {
+  const problems = knownProblems.get(payload) ?? validate(tool.schema, payload, true);
+  knownProblems.set(payload, problems);
+  return problems;
+}
+
+/** For a preview, which stays in view while a text's fault is shown at its field. */
+export function withoutFaultyTexts<Payload extends BasePayload>(
+  tool: Tool<Payload>,
+  payload: Payload,
+): Payload {
+  const faulty = problemsOf(tool, payload).filter(({ unfinished }) => !unfinished);
+  if (faulty.length === 0) return payload;
+  const copy = JSON.parse(JSON.stringify(payload)) as Payload;
+  for (const { path } of faulty) {
+    const { parent, parentPath } = getIn(tool.schema, path, copy);
+    if (typeof parent[parentPath] === 'string') parent[parentPath] = '';
+  }
+  return copy;
+}

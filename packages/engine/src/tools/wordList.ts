@@ -1,8 +1,9 @@
 // The rules that every word puzzle has for its list.
 import { gridSpelling, wordFault, type Spelling } from '../words/spelling';
-import type { Problem } from './validation';
+import { textProblems, type Problem } from './validation';
 
 const SHORTEST_WORD = 2;
+export const LONGEST_CLUE = 120;
 
 /** Editors take a list this long, so that the user can choose what to leave out. */
 export const MOST_WORDS_HELD = 300;
@@ -37,4 +38,22 @@ export function countProblems(path: string, count: number, least: number, most: 
     ];
   }
   return [];
+}
+
+export const clueProblems = (path: string, clue: string): Problem[] =>
+  clue.trim() === ''
+    ? [{ path, unfinished: true, message: 'Add a clue' }]
+    : textProblems(path, clue, LONGEST_CLUE);
+
+/** A row that was left without its word is only unfinished. */
+export function wordProblems(
+  words: readonly string[],
+  spelling: Spelling,
+  gridSize: number,
+  pathOf: (at: number) => string,
+): Problem[] {
+  return wordFaults(words, spelling, gridSize).flatMap((message, at): Problem[] => {
+    if (words[at] === '') return [{ path: pathOf(at), unfinished: true, message: 'Type the word' }];
+    return message ? [{ path: pathOf(at), message }] : [];
+  });
 }

@@ -1,5 +1,6 @@
 import { mdiFileCogOutline, mdiRedo, mdiUndo } from '@mdi/js';
 import { problemsOf } from '@puzzle-book/engine/tools/validation';
+import { isWordTool } from '@puzzle-book/engine/tools/wordTool';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
@@ -7,6 +8,7 @@ import { useStore } from 'zustand';
 import { useShortcuts } from '../../platform/window';
 import { isDirty } from '../../session/session';
 import { frontOf } from '../../tools/registry';
+import { addList } from '../../tools/shared/entries';
 import { Button, IconButton } from '../../ui/Button';
 import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
@@ -52,9 +54,9 @@ export function Editor(props: EditorProps) {
   const actions = useEditorActions(props, (problem) =>
     setTab(front.tabs.find((each) => showsProblem(each, problem)) ?? tab),
   );
-  const listImport = useListImport((list) => front.addList(session, list));
+  const listImport = useListImport(isWordTool(tool) ? (list) => addList(session, list) : null);
   const generated = tool.isGenerated(payload);
-  const report = generated ? tool.report(payload) : undefined;
+  const report = useMemo(() => (generated ? tool.report(payload) : undefined), [tool, payload, generated]);
   const saved = state.base > 0 && !isDirty(state);
   const openPageSetup = () => navigation.navigate('PageSetup', { editor: route.key });
 

@@ -1,6 +1,7 @@
 // A file's words are shown before they are used, because its encoding is a guess.
 import { ENCODINGS } from '@puzzle-book/engine/words/encodings';
 import type { WordList } from '@puzzle-book/engine/words/readList';
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { pickFile, type PickedFile } from '../../platform/pickFile';
 import { scheduler, useDroppedFile } from '../../platform/window';
@@ -15,7 +16,9 @@ const WORDS_SHOWN = 60;
 
 type Reading = WordList & { file: PickedFile; encoding: string | null };
 
-export function useListImport(onAdd: (list: WordList) => void) {
+/** Without `onAdd`, the tool takes no list. */
+export function useListImport(onAdd: ((list: WordList) => void) | null) {
+  const listening = useIsFocused() && onAdd !== null;
   const task = useTask();
   const [reading, setReading] = useState<Reading>();
   const [choosingEncoding, setChoosingEncoding] = useState(false);
@@ -39,7 +42,7 @@ export function useListImport(onAdd: (list: WordList) => void) {
       (file) => file && task.start(() => read(file)),
       (error: unknown) => task.start(() => Promise.reject(error)),
     );
-  useDroppedFile(take);
+  useDroppedFile(listening ? take : null);
 
   const words = reading?.entries.map(({ word }) => word) ?? [];
   const more = words.length > WORDS_SHOWN ? ` and ${words.length - WORDS_SHOWN} more` : '';
@@ -81,7 +84,7 @@ export function useListImport(onAdd: (list: WordList) => void) {
             label={`Add ${words.length} ${words.length === 1 ? 'word' : 'words'}`}
             onPress={() =>
               task.start(async () => {
-                onAdd(reading);
+                onAdd?.(reading);
                 close();
               })
             }

@@ -1,6 +1,6 @@
 import { UserError } from '@puzzle-book/engine/core/errors';
 import { childSeed } from '@puzzle-book/engine/core/random';
-import { makePuzzle } from '@puzzle-book/engine/tools/make';
+import { makePuzzle, sameRecipe } from '@puzzle-book/engine/tools/make';
 import type { BasePayload } from '@puzzle-book/engine/tools/tool';
 import { problemsOf, type Problem } from '@puzzle-book/engine/tools/validation';
 import { usePreventRemove } from '@react-navigation/native';
@@ -12,8 +12,7 @@ import type { ScreenProps } from '../../routes';
 import { previewOf } from '../../session/pages';
 import { saveSession } from '../../session/save';
 import { isDirty, type Session } from '../../session/session';
-import { frontOf } from '../../tools/registry';
-import { addTyped } from '../../tools/shared/WordBox';
+import { addTyped } from '../../tools/shared/entries';
 import { useQuestion } from '../../ui/Dialog';
 import { useTask, type RunJob } from '../../ui/useTask';
 
@@ -32,8 +31,9 @@ export function useEditorActions(
 
   /** Takes in what is still in the entry box, and stops at the first problem that `blocks`. */
   function prepare(blocks: (problem: Problem) => boolean) {
-    addTyped({ session, addList: frontOf(tool.id).addList });
-    const problem = problemsOf(tool, session.project().payload).find(blocks);
+    addTyped(session);
+    const problems = problemsOf(tool, session.project().payload).filter(blocks);
+    const problem = problems.find(({ unfinished }) => !unfinished) ?? problems.at(0);
     if (!problem) return;
     reveal(problem);
     throw new UserError(problem.unfinished ? problem.message : 'Fix the fault marked in red first.');
@@ -47,8 +47,10 @@ export function useEditorActions(
     );
     // Settings may have changed meanwhile: a new style is kept, and a new list makes this puzzle void.
     const { payload } = session.project();
-    if (JSON.stringify(tool.recipe(payload)) !== JSON.stringify(tool.recipe(before))) return;
-    const puzzle = Object.entries(made).filter(([field]) => field === 'seed' || field in tool.blank);
+    if (!sameRecipe(tool, payload, before)) return;
+    const puzzle = Object.entries(made).filter(
+      ([field, value]) => field in tool.blank || value !== before[field as keyof BasePayload],
+    );
     session.setPayload({ ...payload, ...Object.fromEntries(puzzle) });
   }
 

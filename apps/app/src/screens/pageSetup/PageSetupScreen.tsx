@@ -1,4 +1,3 @@
-import { mdiMinus, mdiPlus } from '@mdi/js';
 import {
   MARGIN_MM,
   ORIENTATIONS,
@@ -11,12 +10,11 @@ import { shapeFault } from '@puzzle-book/engine/tools/validation';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { previewOf } from '../../session/pages';
-import { Button, IconButton } from '../../ui/Button';
+import { Button } from '../../ui/Button';
 import { Choice, Toggle } from '../../ui/Choice';
-import { Input } from '../../ui/Field';
-import { Labeled, Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Screen';
+import { Stepper } from '../../ui/Stepper';
 import { sheetScreen, type SheetProps } from '../sheetScreen';
 
 const ORIENTATION_NAMES = { portrait: 'Portrait', landscape: 'Landscape' };
@@ -26,21 +24,12 @@ function PageSetup({ session, onClose }: SheetProps) {
   const project = useStore(session.store, (state) => state.history.present);
   const setup = project.pageSetup;
   const { refusal } = previewOf(session, project);
-  const [margin, setMargin] = useState<{ text: string; fault?: string }>({ text: String(setup.marginMm) });
-
-  function typeMargin(text: string) {
-    const marginMm = Number(text.replace(',', '.'));
-    const fault = shapeFault(pageSetupSchema, { ...setup, marginMm });
-    setMargin({ text, fault });
-    if (!fault) session.setPage({ marginMm }, 'marginMm');
-  }
-  const stepMargin = (by: number) =>
-    typeMargin(String((by > 0 ? Math.floor : Math.ceil)(setup.marginMm) + by));
+  const [marginFault, setMarginFault] = useState<string>();
 
   const footer = (
     <>
       {refusal ? <Notice kind="error" message={refusal} /> : null}
-      <Button kind="main" label="Done" disabled={margin.fault !== undefined} onPress={onClose} />
+      <Button kind="main" label="Done" disabled={marginFault !== undefined} onPress={onClose} />
     </>
   );
   return (
@@ -59,30 +48,16 @@ function PageSetup({ session, onClose }: SheetProps) {
         value={setup.orientation}
         onChange={(orientation) => session.setPage({ orientation })}
       />
-      <Labeled label="Margins in mm" fault={margin.fault}>
-        <Row gap={4}>
-          <IconButton
-            icon={mdiMinus}
-            label="Narrower margins"
-            disabled={setup.marginMm <= MARGIN_MM.least}
-            onPress={() => stepMargin(-1)}
-          />
-          <Input
-            label="Margins in mm"
-            inputMode="decimal"
-            value={margin.text}
-            fault={margin.fault}
-            onChangeText={typeMargin}
-            style={{ width: 80, textAlign: 'center' }}
-          />
-          <IconButton
-            icon={mdiPlus}
-            label="Wider margins"
-            disabled={setup.marginMm >= MARGIN_MM.most}
-            onPress={() => stepMargin(1)}
-          />
-        </Row>
-      </Labeled>
+      <Stepper
+        label="Margins in mm"
+        steps={['Narrower margins', 'Wider margins']}
+        {...MARGIN_MM}
+        decimal
+        value={setup.marginMm}
+        faultOf={(marginMm) => shapeFault(pageSetupSchema, { ...setup, marginMm })}
+        onFault={setMarginFault}
+        onChange={(marginMm) => session.setPage({ marginMm }, 'marginMm')}
+      />
       <Toggle
         label="Include solutions"
         value={setup.includeSolutions}

@@ -3,11 +3,10 @@ import { THEME_IDS, THEMES } from '@puzzle-book/engine/page/themes';
 import type { BasePayload } from '@puzzle-book/engine/tools/tool';
 import { Choice, Toggle } from '../../ui/Choice';
 import { Field } from '../../ui/Field';
-import { faultOf, type PanelProps, type Tab } from '../toolFront';
+import { faultOf, setterOf, type PanelProps, type Tab } from '../toolFront';
 
 function StylePanel<Payload extends BasePayload>({ session, payload, problems }: PanelProps<Payload>) {
-  const set = (settings: Partial<BasePayload>, field?: string) =>
-    session.set(settings as Partial<Payload>, field);
+  const set = setterOf(session);
   return (
     <>
       <Field
@@ -36,11 +35,6 @@ function StylePanel<Payload extends BasePayload>({ session, payload, problems }:
         hint="Letters of 16 pt or more"
         value={payload.largePrint}
         onChange={(largePrint) => set({ largePrint })}
-      />
-      <Toggle
-        label="Name and date line"
-        value={payload.nameLine}
-        onChange={(nameLine) => set({ nameLine })}
       />
     </>
   );

@@ -1,7 +1,5 @@
 import { mdiPlus } from '@mdi/js';
 import { messageOf } from '@puzzle-book/engine/core/errors';
-import type { BasePayload } from '@puzzle-book/engine/tools/tool';
-import { readList } from '@puzzle-book/engine/words/readList';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import type { Session } from '../../session/session';
@@ -9,31 +7,22 @@ import { IconButton } from '../../ui/Button';
 import { Input } from '../../ui/Field';
 import { Column, Fault, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import type { ToolFront } from '../toolFront';
+import { addTyped } from './entries';
 
-interface Props<Payload extends BasePayload> {
-  session: Session<Payload>;
-  addList: ToolFront<Payload>['addList'];
-}
-
-/** Moves the text of the entry box into the list. If it cannot be read, it throws and stays in the box. */
-export function addTyped<Payload extends BasePayload>({ session, addList }: Props<Payload>): void {
-  const { typed } = session.store.getState();
-  if (typed === '') return;
-  if (typed.trim() !== '') addList(session, readList(typed));
-  session.update({ typed: '' });
+interface Props {
+  session: Session;
+  label: string;
 }
 
 /** Words are added on Enter, and at once when several lines are pasted. */
-export function WordBox<Payload extends BasePayload>(props: Props<Payload>) {
-  const { session } = props;
+export function WordBox({ session, label }: Props) {
   const typed = useStore(session.store, (state) => state.typed);
   const notes = useStore(session.store, (state) => state.lastList?.notes);
   const [fault, setFault] = useState<string>();
 
   function add() {
     try {
-      addTyped(props);
+      addTyped(session);
       setFault(undefined);
     } catch (error) {
       setFault(messageOf(error));
@@ -51,8 +40,8 @@ export function WordBox<Payload extends BasePayload>(props: Props<Payload>) {
     <Column gap={6}>
       <Row gap={4}>
         <Input
-          label="Type or paste words"
-          placeholder="Type or paste words"
+          label={label}
+          placeholder={label}
           multiline
           numberOfLines={fault ? 6 : 1}
           autoCapitalize="sentences"

@@ -1,11 +1,9 @@
-import { keepsAccentsByDefault, LANGUAGE_NAMES, LANGUAGES } from '@puzzle-book/engine/core/language';
-import { fitsPage } from '@puzzle-book/engine/page/paginate';
-import { createStyle } from '@puzzle-book/engine/page/style';
 import { DIRECTIONS, type Direction } from '@puzzle-book/engine/tools/wordsearch/puzzle';
-import { BLANK, GRID_SIZES, type WordSearchPayload } from '@puzzle-book/engine/tools/wordsearch/settings';
-import { withPrintableTitle } from '../../session/pages';
-import { Chip, ChipRow, Choice, Toggle } from '../../ui/Choice';
+import { GRID_SIZES, type WordSearchPayload } from '@puzzle-book/engine/tools/wordsearch/settings';
+import { Chip, ChipRow, Choice } from '../../ui/Choice';
 import { Labeled } from '../../ui/layout';
+import { LanguageFields } from '../shared/LanguageFields';
+import { offeredSizes } from '../shared/offeredSizes';
 import { faultOf, type PanelProps } from '../toolFront';
 
 const DIRECTION_NAMES: Record<Direction, string> = {
@@ -17,16 +15,7 @@ const DIRECTION_NAMES: Record<Direction, string> = {
 
 export function GridPanel({ session, payload, problems }: PanelProps<WordSearchPayload>) {
   const { directions } = payload;
-  const style = createStyle(payload, session.shop.fonts);
-  const pageHolds = (gridSize: number) =>
-    fitsPage(
-      session.tool.layout({ ...withPrintableTitle(payload), ...BLANK, gridSize }, style),
-      session.project().pageSetup,
-      style,
-    );
-  const sizes = GRID_SIZES.filter(
-    (size) => size === payload.gridSize || !payload.largePrint || pageHolds(size),
-  );
+  const { sizes, hint } = offeredSizes(session, GRID_SIZES, (gridSize) => ({ gridSize }), payload.gridSize);
   const toggle = (toggled: Direction) =>
     session.set({
       directions: DIRECTIONS.filter((each) => directions.includes(each) !== (each === toggled)),
@@ -36,9 +25,7 @@ export function GridPanel({ session, payload, problems }: PanelProps<WordSearchP
     <>
       <Choice
         label="Grid size"
-        hint={
-          sizes.length < GRID_SIZES.length ? 'Larger grids do not fit this page in large print.' : undefined
-        }
+        hint={hint}
         options={sizes}
         nameOf={(size) => `${size}×${size}`}
         value={payload.gridSize}
@@ -64,19 +51,7 @@ export function GridPanel({ session, payload, problems }: PanelProps<WordSearchP
         value={payload.upperCase}
         onChange={(upperCase) => session.set({ upperCase })}
       />
-      <Choice
-        label="Language"
-        options={LANGUAGES}
-        nameOf={(language) => LANGUAGE_NAMES[language]}
-        value={payload.language}
-        onChange={(language) => session.set({ language, keepAccents: keepsAccentsByDefault(language) })}
-      />
-      <Toggle
-        label="Keep accents"
-        hint="Off, the grid follows the language’s custom, such as E for É"
-        value={payload.keepAccents}
-        onChange={(keepAccents) => session.set({ keepAccents })}
-      />
+      <LanguageFields session={session} payload={payload} />
     </>
   );
 }

@@ -1,29 +1,28 @@
 import { mdiClose } from '@mdi/js';
-import type { WordSearchPayload } from '@puzzle-book/engine/tools/wordsearch/settings';
+import { entriesOf, type WordSearchPayload } from '@puzzle-book/engine/tools/wordsearch/settings';
 import { tidyText } from '@puzzle-book/engine/words/entries';
 import { useState } from 'react';
-import { useStore } from 'zustand';
-import { Button, IconButton } from '../../ui/Button';
+import { IconButton } from '../../ui/Button';
 import { Chip, ChipRow } from '../../ui/Choice';
 import { Input } from '../../ui/Field';
 import { Column, Fault, Row } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { setEntries, useFaultWithLine } from '../shared/entries';
+import { EntryRows } from '../shared/EntryRows';
+import { ListFooter } from '../shared/ListFooter';
 import { WordBox } from '../shared/WordBox';
 import { faultOf, type PanelProps } from '../toolFront';
-import { addList, entriesOf, setEntries } from './words';
 
-export function WordsPanel({ session, payload, problems, onImport }: PanelProps<WordSearchPayload>) {
-  const lines = useStore(session.store, (state) => state.lastList?.lines);
+function WordChips({ session, payload, problems }: PanelProps<WordSearchPayload>) {
+  const withLine = useFaultWithLine(session);
   const entries = entriesOf(payload);
   // A word being mended stays in its field until the user leaves it, though it may be valid already.
   const [mending, setMending] = useState<{ at: number; text: string }>();
   const words = payload.words.map((word, at) => {
     const fault = faultOf(problems, `words[${at}]`);
-    const line = lines?.get(word);
     return {
       word,
       at,
-      fault: fault && line ? `Line ${line}: ${fault}` : fault,
+      fault: withLine(word, fault),
       inField: Boolean(fault) || at === mending?.at,
     };
   });
@@ -44,11 +43,8 @@ export function WordsPanel({ session, payload, problems, onImport }: PanelProps<
     );
   }
 
-  const count = `${words.length} ${words.length === 1 ? 'word' : 'words'}`;
-
   return (
-    <Column>
-      <WordBox session={session} addList={addList} />
+    <>
       {words
         .filter(({ inField }) => inField)
         .map(({ word, at, fault }) => (
@@ -82,20 +78,21 @@ export function WordsPanel({ session, payload, problems, onImport }: PanelProps<
             ))}
         </ChipRow>
       ) : null}
-      <Text size="small" tone="secondary">
-        {words.length === 0
-          ? 'From 3 to 40 words, one a line or with commas between.'
-          : [count, faultOf(problems, 'words')].filter(Boolean).join(' · ')}
-      </Text>
-      <Row wrap gap={16} style={{ marginLeft: -4, rowGap: 0 }}>
-        {words.length === 0 ? (
-          <Button kind="link" label="Try an example" onPress={() => session.set(session.tool.example)} />
-        ) : null}
-        <Button kind="link" label="Import a file" onPress={onImport} />
-        {words.length > 0 ? (
-          <Button kind="link" label="Clear all" onPress={() => setEntries(session, [])} />
-        ) : null}
-      </Row>
+    </>
+  );
+}
+
+export function WordsPanel(props: PanelProps<WordSearchPayload>) {
+  const { session, payload } = props;
+  return (
+    <Column>
+      <WordBox session={session} label="Type or paste words" />
+      {payload.listClues ? (
+        <EntryRows {...props} pathOf={(at, field) => `${field}s[${at}]`} />
+      ) : (
+        <WordChips {...props} />
+      )}
+      <ListFooter {...props} field="words" help="From 3 to 40 words, one a line or with commas between." />
     </Column>
   );
 }

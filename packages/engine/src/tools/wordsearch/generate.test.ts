@@ -121,7 +121,7 @@ test('words that do not fit are named, with the next size', () => {
   const puzzle = make(words.join(), { gridSize: 10, directions: ['horizontal'] });
   const [{ message, remedies }] = tool.report(puzzle).warnings;
   expect(message).toBe(`1 word did not fit: ${puzzle.unplaced[0].toLowerCase()}`);
-  expect(remedies[0]).toEqual({ label: 'Use 12×12', change: { gridSize: 12 } });
+  expect(remedies[0]).toEqual({ label: 'Use 12×12', flag: '--size 12', change: { gridSize: 12 } });
 });
 
 test.each([

@@ -1,37 +1,52 @@
-import type { Block, Printout } from '../../page/block';
-import { figureAlone, figureWithList } from '../../page/figure';
-import type { List } from '../../page/list';
+import type { Printout } from '../../page/block';
+import { figureWithList, figureWithListIfRoom } from '../../page/figure';
+import type { List, ListEntry } from '../../page/list';
 import type { Style } from '../../page/style';
 import { alphabetical } from '../../words/alphabet';
+import { printedClue } from '../../words/clues';
 import { tidyText } from '../../words/entries';
 import { gridSpelling } from '../../words/spelling';
 import { wordFaults } from '../wordList';
+import { worksheets, type Worksheet } from '../worksheet';
+import { instructionsOf } from './instructions';
 import { gridFigure } from './layoutGrid';
-import type { WordSearchPayload } from './settings';
+import { entriesOf, type WordSearchPayload } from './settings';
 
-/** Only words that are in the grid are listed: nobody should hunt for one that is not there. */
-function wordList(payload: WordSearchPayload): List {
-  const { words, gridSize, unplaced, upperCase, language } = payload;
-  const faults = wordFaults(words, payload, gridSize);
-  const listed = words.filter((word, at) => !faults[at] && !unplaced.includes(gridSpelling(word, payload)));
-  const entries = alphabetical(listed, language).map((word) => ({
-    text: tidyText(!upperCase && word === word.toUpperCase() ? word.toLowerCase() : word),
-  }));
-  return { kind: 'words', sections: [{ heading: '', entries }] };
-}
+const listOf = (kind: List['kind'], entries: ListEntry[]): List => ({
+  kind,
+  sections: [{ heading: '', entries }],
+});
+const numbered = (texts: string[]) => texts.map((text, at) => ({ text, number: String(at + 1) }));
 
-export function layoutWordSearch(payload: WordSearchPayload, style: Style): Printout {
-  const list = wordList(payload);
-  const answer: Block = (area, overflow) => {
-    const figure = gridFigure(payload, 'answer', style);
-    // A page of its own has room for the list, but an answer is not worth a second page.
-    return (overflow && figureWithList(figure, list, style)(area, null)) ?? figureAlone(figure)(area, null);
-  };
-  const puzzle = figureWithList(gridFigure(payload, 'puzzle', style), list, style);
+function layOut(payload: WordSearchPayload, style: Style): Worksheet {
+  const { gridSize, unplaced, upperCase, language, listClues } = payload;
+  const faults = wordFaults(payload.words, payload, gridSize);
+  // Only words that are in the grid are listed: nobody should hunt for one that is not there.
+  const hidden = entriesOf(payload)
+    .filter(({ word }, at) => !faults[at] && !unplaced.includes(gridSpelling(word, payload)))
+    .map(({ word, clue }) => ({
+      word: tidyText(!upperCase && word === word.toUpperCase() ? word.toLowerCase() : word),
+      clue,
+    }));
+  const words = hidden.map(({ word }) => word);
+  const answers = listOf(
+    'words',
+    listClues ? numbered(words) : alphabetical(words, language).map((text) => ({ text })),
+  );
+  const list = listClues
+    ? listOf('sentences', numbered(hidden.map((entry) => printedClue(entry, payload))))
+    : answers;
   return {
-    sheets: [{ title: tidyText(payload.title), label: '', note: '', instructions: '', puzzle, answer }],
-    puzzlesPerPage: 1,
-    answersPerPage: 4,
-    remedy: 'choose a smaller grid size',
+    puzzle: figureWithList(gridFigure(payload, 'puzzle', style), list, style),
+    answer: (area, overflow) =>
+      figureWithListIfRoom(gridFigure(payload, 'answer', style), answers, style)(area, overflow),
+    sought: listClues ? hidden : [],
   };
 }
+
+export const layoutWordSearch = (payload: WordSearchPayload, style: Style): Printout => ({
+  sheets: worksheets(payload, style, instructionsOf(payload), (version) => layOut(version, style)),
+  puzzlesPerPage: 1,
+  answersPerPage: 4,
+  remedy: 'choose a smaller grid size',
+});

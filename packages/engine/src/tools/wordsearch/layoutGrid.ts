@@ -1,10 +1,11 @@
 import { drawCells, tightestFit } from '../../page/cells';
 import type { Figure } from '../../page/figure';
-import { BLACK, group, type Item } from '../../page/model';
-import { capsule, HAIRLINE, joined, stroked } from '../../page/shapes';
+import { BLACK, group, type Item, type Path } from '../../page/model';
+import { capsule, HAIRLINE, joined, rectangle, stroked } from '../../page/shapes';
 import { SMALLEST_TYPE, type Style } from '../../page/style';
 import { frameDepth } from '../../page/themes';
 import { lowerCaseLetter } from '../../words/spelling';
+import type { Placement } from './puzzle';
 import type { WordSearchPayload } from './settings';
 
 const FILL_GRAY = '#8c8c8c';
@@ -16,9 +17,10 @@ const PADDING = 0.18;
 const LARGEST_CELL = 54;
 /** In cells. Diagonals lie closer together than rows, and neighbors' outlines should not cross. */
 const CAPSULE_RADIUS = { straight: 0.41, diagonal: 0.345 };
+const RING_RADIUS = 0.46;
 
 export function gridFigure(payload: WordSearchPayload, side: 'puzzle' | 'answer', style: Style): Figure {
-  const { grid, gridSize, placements, upperCase } = payload;
+  const { grid, gridSize, placements, upperCase, starterLetters } = payload;
   const capitals = grid ?? Array.from({ length: gridSize }, () => Array<string>(gridSize).fill(EMPTY_CELL));
   const rows = upperCase ? capitals : capitals.map((row) => row.map(lowerCaseLetter));
   // With the widest and deepest usual letters, so that whether a size fits does not hang on the seed.
@@ -41,7 +43,15 @@ export function gridFigure(payload: WordSearchPayload, side: 'puzzle' | 'answer'
     const body = upperCase ? face.capHeight : face.xHeight * 1.1;
     const type = { face, size, cell, body, color: grid ? BLACK : FILL_GRAY };
     const framed = (items: Item[]) => [...style.theme.frame(width, width), group(inset, inset, items)];
-    if (side === 'puzzle') return framed(drawCells(rows, type));
+    const outlines = (paths: Path[]) =>
+      paths.length > 0 ? [stroked(joined(paths), Math.max(HAIRLINE, cell / 30))] : [];
+    const center = (index: number) => (index + 0.5) * cell;
+    if (side === 'puzzle') {
+      const radius = cell * RING_RADIUS;
+      const ring = ({ row, col }: Placement) =>
+        rectangle(center(col) - radius, center(row) - radius, 2 * radius, 2 * radius, radius);
+      return framed([...drawCells(rows, type), ...outlines(starterLetters ? placements.map(ring) : [])]);
+    }
 
     const fill = rows.map((row) => [...row]);
     const found = rows.map((row) => row.map(() => ''));
@@ -51,7 +61,6 @@ export function gridFigure(payload: WordSearchPayload, side: 'puzzle' | 'answer'
         fill[row + at * dr][col + at * dc] = '';
       }
       const last = word.length - 1;
-      const center = (index: number) => (index + 0.5) * cell;
       return capsule(
         center(col),
         center(row),
@@ -63,7 +72,7 @@ export function gridFigure(payload: WordSearchPayload, side: 'puzzle' | 'answer'
     return framed([
       ...drawCells(fill, { ...type, color: FILL_GRAY }),
       ...drawCells(found, { ...type, face: foundFace }),
-      stroked(joined(capsules), Math.max(HAIRLINE, cell / 30)),
+      ...outlines(capsules),
     ]);
   }
 

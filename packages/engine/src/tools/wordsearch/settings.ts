@@ -1,13 +1,14 @@
 import { array, boolean, mixed, number, object, string } from 'yup';
-import type { BasePayload } from '../tool';
-import { BASE_DEFAULTS, BASE_FIELDS, rule, titleRule, type Problem } from '../validation';
-import { countProblems, MOST_WORDS_HELD, wordFaults } from '../wordList';
-import { DIRECTIONS, type Direction, type Placement } from './puzzle';
+import type { Entry } from '../../words/entries';
+import { rule, type Problem } from '../validation';
+import { clueProblems, countProblems, MOST_WORDS_HELD, wordProblems } from '../wordList';
+import { WORD_DEFAULTS, wordSchema, type WordPayload } from '../wordTool';
+import { DIRECTIONS, type Direction, type Placement, type WordSearch } from './puzzle';
 
 export const GRID_SIZES = [10, 12, 15, 20, 25];
 const WORD_COUNT = { least: 3, most: 40 };
 
-export interface WordSearchPayload extends BasePayload {
+export interface WordSearchPayload extends WordPayload<WordSearch> {
   /** As typed. */
   words: string[];
   /** The clue that came with the word at the same place, or ''. */
@@ -15,33 +16,32 @@ export interface WordSearchPayload extends BasePayload {
   gridSize: number;
   directions: Direction[];
   upperCase: boolean;
-  keepAccents: boolean;
+  /** Prints the clues in place of the words. */
+  listClues: boolean;
   /** In capitals, whatever `upperCase` says. */
   grid: string[][] | null;
   placements: Placement[];
-  unplaced: string[];
 }
 
-export const BLANK = { grid: null, placements: [], unplaced: [] };
+export const BLANK = { grid: null, placements: [], unplaced: [], otherVersions: [] };
 
 export const DEFAULTS: WordSearchPayload = {
-  ...BASE_DEFAULTS,
+  ...WORD_DEFAULTS,
   words: [],
   clues: [],
   gridSize: 15,
   directions: ['horizontal', 'vertical', 'diagonal'],
   upperCase: true,
-  keepAccents: true,
+  listClues: false,
   ...BLANK,
 };
 
 function problems(payload: WordSearchPayload): Problem[] {
-  const { words, gridSize, directions } = payload;
+  const { words, clues, listClues, gridSize, directions } = payload;
   const noAxis = directions.every((direction) => direction === 'backwards');
   return [
-    ...wordFaults(words, payload, gridSize).flatMap((message, at) =>
-      message ? [{ path: `words[${at}]`, message }] : [],
-    ),
+    ...wordProblems(words, payload, gridSize, (at) => `words[${at}]`),
+    ...(listClues ? words.flatMap((_, at) => clueProblems(`clues[${at}]`, clues[at] ?? '')) : []),
     ...countProblems('words', words.length, WORD_COUNT.least, WORD_COUNT.most),
     ...(noAxis ? [{ path: 'directions', message: 'Choose horizontal, vertical or diagonal' }] : []),
   ];
@@ -55,21 +55,24 @@ const isGrid = (value: unknown): value is string[][] =>
 const texts = array(string().defined()).max(MOST_WORDS_HELD).required();
 const whole = number().integer().required();
 
-export const schema = object({
-  ...BASE_FIELDS,
-  words: texts,
-  clues: texts,
-  gridSize: number().oneOf(GRID_SIZES).required(),
-  directions: array(string().oneOf(DIRECTIONS).required()).required(),
-  upperCase: boolean().required(),
-  keepAccents: boolean().required(),
-  grid: mixed(isGrid).nullable().defined(),
-  placements: array(
-    object({ word: string().required(), row: whole, col: whole, dr: whole, dc: whole }).required(),
-  )
-    .max(WORD_COUNT.most)
-    .required(),
-  unplaced: texts,
-})
-  .test(titleRule)
-  .test(rule(problems));
+export const schema = wordSchema(
+  {
+    words: texts,
+    clues: texts,
+    gridSize: number().oneOf(GRID_SIZES).required(),
+    directions: array(string().oneOf(DIRECTIONS).required()).required(),
+    upperCase: boolean().required(),
+    listClues: boolean().required(),
+  },
+  {
+    grid: mixed(isGrid).nullable().defined(),
+    placements: array(
+      object({ word: string().required(), row: whole, col: whole, dr: whole, dc: whole }).required(),
+    )
+      .max(WORD_COUNT.most)
+      .required(),
+  },
+).test(rule(problems));
+
+export const entriesOf = ({ words, clues }: WordSearchPayload): Entry[] =>
+  words.map((word, at) => ({ word, clue: clues[at] ?? '' }));

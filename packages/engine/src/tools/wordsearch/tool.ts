@@ -1,13 +1,19 @@
 import { fillAlphabet } from '../../words/alphabet';
 import { blockedWords } from '../../words/blocked';
 import { gridSpelling } from '../../words/spelling';
-import type { Tool, Warning } from '../tool';
+import { reportOn } from '../wordReport';
+import { makeVersions, verifyVersions } from '../versions';
+import type { Warning } from '../tool';
+import type { WordTool } from '../wordTool';
 import { generateWordSearch } from './generate';
+import { instructionsOf } from './instructions';
 import { layoutWordSearch } from './layout';
 import { DIRECTIONS, type WordSearchRules } from './puzzle';
-import { BLANK, DEFAULTS, GRID_SIZES, schema, type WordSearchPayload } from './settings';
+import { BLANK, DEFAULTS, entriesOf, GRID_SIZES, schema, type WordSearchPayload } from './settings';
 import { verifyWordSearch } from './verify';
 
+/** Up to this share of a grid's cells, a list goes in whole. */
+const ROOMY_SHARE = 0.7;
 const NO_WORDS: readonly string[] = [];
 
 function rulesOf(payload: WordSearchPayload, blocked: readonly string[]): WordSearchRules {
@@ -19,20 +25,18 @@ function rulesOf(payload: WordSearchPayload, blocked: readonly string[]): WordSe
   };
 }
 
-function warningsOf(payload: WordSearchPayload): Warning<WordSearchPayload>[] {
-  const { words, unplaced, gridSize, directions } = payload;
-  const left = words.filter((word) => unplaced.includes(gridSpelling(word, payload)));
-  if (left.length === 0) return [];
+function remediesOf({ gridSize, directions }: WordSearchPayload): Warning<WordSearchPayload>['remedies'] {
   const larger = GRID_SIZES.find((size) => size > gridSize);
-  const moreDirections = { label: 'Allow all directions', change: { directions: [...DIRECTIONS] } };
+  const allDirections = {
+    label: 'Allow all directions',
+    flag: `--directions ${DIRECTIONS.join(',')}`,
+    change: { directions: [...DIRECTIONS] },
+  };
   return [
-    {
-      message: `${left.length === 1 ? '1 word did' : `${left.length} words did`} not fit: ${left.join(', ')}`,
-      remedies: [
-        ...(larger ? [{ label: `Use ${larger}×${larger}`, change: { gridSize: larger } }] : []),
-        ...(directions.length < DIRECTIONS.length ? [moreDirections] : []),
-      ],
-    },
+    ...(larger
+      ? [{ label: `Use ${larger}×${larger}`, flag: `--size ${larger}`, change: { gridSize: larger } }]
+      : []),
+    ...(directions.length < DIRECTIONS.length ? [allDirections] : []),
   ];
 }
 
@@ -41,29 +45,47 @@ const EXAMPLE_WORDS =
     ',',
   );
 
-export const wordSearchTool: Tool<WordSearchPayload> = {
+export const wordSearchTool: WordTool<WordSearchPayload> = {
   id: 'wordsearch',
   name: 'Word Search',
   defaults: DEFAULTS,
   example: { title: 'Baking Day', words: EXAMPLE_WORDS, clues: EXAMPLE_WORDS.map(() => ''), gridSize: 15 },
   blank: BLANK,
   schema,
-  recipe: (payload) => [rulesOf(payload, NO_WORDS), payload.language, payload.keepAccents],
+  recipe: (payload) => [rulesOf(payload, NO_WORDS), payload.language, payload.keepAccents, payload.versions],
   isGenerated: ({ grid }) => grid !== null,
   *generate(payload) {
     const rules = rulesOf(payload, blockedWords(payload));
+    const alphabet = fillAlphabet(rules.words, payload);
     return {
       ...payload,
-      ...(yield* generateWordSearch(rules, fillAlphabet(rules.words, payload), payload.seed)),
+      ...(yield* makeVersions(payload, (seed) => generateWordSearch(rules, alphabet, seed))),
     };
   },
   verify(payload, age) {
     const rules = rulesOf(payload, age === 'new' ? blockedWords(payload) : NO_WORDS);
-    return verifyWordSearch(rules, { ...payload, grid: payload.grid ?? [] });
+    return verifyVersions(payload, (version) =>
+      verifyWordSearch(rules, { ...version, grid: version.grid ?? [] }),
+    );
   },
-  report: (payload) => ({
-    summary: `${payload.placements.length} of ${payload.words.length} words placed`,
-    warnings: warningsOf(payload),
-  }),
+  report: (payload) =>
+    reportOn(payload, entriesOf(payload), {
+      showsClues: payload.listClues,
+      signatureOf: ({ grid }) => String(grid),
+      remedies: remediesOf(payload),
+    }),
   layout: layoutWordSearch,
+  entriesOf,
+  withEntries: (entries) => ({
+    words: entries.map(({ word }) => word),
+    clues: entries.map(({ clue }) => clue),
+  }),
+  roomFor(lengths) {
+    const longest = Math.max(DEFAULTS.gridSize, ...lengths);
+    const letters = lengths.reduce((sum, length) => sum + length, 0);
+    const roomy = GRID_SIZES.find((size) => size >= longest && letters <= ROOMY_SHARE * size * size);
+    return { gridSize: roomy ?? Math.max(...GRID_SIZES) };
+  },
+  showsClues: ({ listClues }) => listClues,
+  standardInstructions: instructionsOf,
 };

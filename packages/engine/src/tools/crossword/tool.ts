@@ -1,0 +1,69 @@
+import { gridSpelling } from '../../words/spelling';
+import type { Warning } from '../tool';
+import { makeVersions, verifyVersions, versionsOf } from '../versions';
+import { reportOn } from '../wordReport';
+import type { WordTool } from '../wordTool';
+import { EXAMPLE } from './example';
+import { generateCrossword, linkable, signatureOf, type CrosswordRules } from './generate';
+import { instructionsOf, layoutCrossword } from './layout';
+import { extentOf, SIZE, type Crossword } from './puzzle';
+import { BLANK, DEFAULTS, largestSize, schema, type CrosswordPayload } from './settings';
+import { verifyCrossword } from './verify';
+
+const rulesOf = (payload: CrosswordPayload): CrosswordRules => ({
+  words: payload.entries.map(({ word }) => gridSpelling(word, payload)),
+  size: payload.autoSize ? 'auto' : payload.gridSize,
+  longSearch: payload.longSearch,
+});
+
+function remediesOf(payload: CrosswordPayload): Warning<CrosswordPayload>['remedies'] {
+  const larger = { label: 'Use a larger grid', flag: '--size auto', change: { autoSize: true } };
+  const longer = { label: 'Search longer', flag: '--long-search', change: { longSearch: true } };
+  return [...(largestSize(payload) < SIZE.most ? [larger] : []), ...(payload.longSearch ? [] : [longer])];
+}
+
+export const crosswordTool: WordTool<CrosswordPayload> = {
+  id: 'crossword',
+  name: 'Crossword',
+  defaults: DEFAULTS,
+  example: EXAMPLE,
+  blank: BLANK,
+  schema,
+  recipe: (payload) => [rulesOf(payload), payload.versions],
+  isGenerated: ({ layout }) => layout !== null,
+  *generate(payload) {
+    const rules = rulesOf(payload);
+    const made = {
+      ...payload,
+      ...(yield* makeVersions<Crossword>(payload, (seed, earlier) =>
+        generateCrossword(rules, seed, earlier),
+      )),
+    };
+    const sides = versionsOf(made).flatMap(({ layout }) => Object.values(extentOf(layout ?? [])));
+    return payload.autoSize ? { ...made, gridSize: Math.max(SIZE.least, ...sides) } : made;
+  },
+  verify(payload) {
+    const { words } = rulesOf(payload);
+    return verifyVersions(payload, (version) => verifyCrossword(words, payload.gridSize, version));
+  },
+  report(payload) {
+    const { words } = rulesOf(payload);
+    const joined = linkable(words);
+    const { summary, warnings } = reportOn(payload, payload.entries, {
+      showsClues: true,
+      signatureOf,
+      remedies: remediesOf(payload),
+      hopeless: {
+        words: payload.unplaced.filter((word) => !joined.includes(word)),
+        reason: 'No word in the grid has a letter to share',
+      },
+    });
+    return { summary: `${summary} · ${payload.gridSize}×${payload.gridSize}`, warnings };
+  },
+  layout: layoutCrossword,
+  entriesOf: ({ entries }) => entries,
+  withEntries: (entries) => ({ entries: entries.map(({ word, clue }) => ({ word, clue })) }),
+  roomFor: () => ({ autoSize: true }),
+  showsClues: () => true,
+  standardInstructions: instructionsOf,
+};
