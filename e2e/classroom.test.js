@@ -47,6 +47,15 @@ test('rewording a clue keeps the puzzle, and changing a word clears it until Und
   await expect(app.control('Word 4', 'textbox')).toHaveValue('Mars');
 });
 
+test('Generate takes the cursor to a clue that is missing', async ({ app }) => {
+  await app.start('Crossword');
+  await app.clueBox.fill([...CLUE_LINES, 'Pluto'].join('\n'));
+  await app.tap('Generate');
+  await app.see('Add a clue');
+  await expect(app.control('Clue 16', 'textbox')).toBeFocused();
+  await expect(app.control('Clue 16', 'textbox')).toBeInViewport();
+});
+
 test('words that do not fit are named, and one tap finds a grid for all', async ({ app }) => {
   await pasteAndGenerate(app);
   await app.choose('Grid', '9×9');
@@ -71,7 +80,6 @@ test('a teacher prints three Spanish versions, with their keys apart', async ({ 
   page.on('download', (download) => downloads.push(download));
   await app.tap('Export PDF');
   await app.see(/^Exported/);
-  if (downloads.length < 2) await app.tap(/^(Share|Download|Save) Crossword-answers/);
   await expect.poll(() => downloads.length).toBe(2);
   const [sheets, keys] = await Promise.all(downloads.map(async (download) => readPdf(await download.path())));
   expect(sheets.sizes).toHaveLength(3);

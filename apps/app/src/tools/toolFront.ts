@@ -7,6 +7,8 @@ export interface PanelProps<Payload extends BasePayload> {
   session: Session<Payload>;
   payload: Payload;
   problems: Problem[];
+  /** The problem that last stopped Generate, Save or Export. It is a new object each time. */
+  blocking?: Problem;
   /** Opens the file picker, and shows what it read before adding it. */
   onImport: () => void;
 }

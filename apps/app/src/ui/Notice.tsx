@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from './Button';
 import { mdiClose } from '@mdi/js';
@@ -22,7 +22,7 @@ export function Notice({ kind = 'warning', message, onDismiss, children }: Props
         <Text role="alert" size="small">
           {message}
         </Text>
-        {children ? <Row wrap>{children}</Row> : null}
+        {Children.toArray(children).length > 0 ? <Row wrap>{children}</Row> : null}
       </Column>
       {onDismiss ? <IconButton icon={mdiClose} label="Dismiss" onPress={onDismiss} /> : null}
     </Row>

@@ -1,5 +1,5 @@
 import { mdiArrowLeft, mdiClose } from '@mdi/js';
-import type { ReactNode } from 'react';
+import type { ComponentRef, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ModalLayer } from '../platform/window';
@@ -36,9 +36,15 @@ export function Header({ title, onBack, children }: HeaderProps) {
   );
 }
 
-export function Scroller({ children }: { children: ReactNode }) {
+export type ScrollerHandle = ComponentRef<typeof ScrollView>;
+
+export function Scroller({ ref, children }: { ref?: Ref<ScrollerHandle>; children: ReactNode }) {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ padding: 16, gap: 16 }}>
+    <ScrollView
+      ref={ref}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ padding: 16, gap: 16 }}
+    >
       {children}
     </ScrollView>
   );

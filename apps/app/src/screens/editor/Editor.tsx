@@ -1,8 +1,8 @@
 import { mdiFileCogOutline, mdiRedo, mdiUndo } from '@mdi/js';
-import { problemsOf } from '@puzzle-book/engine/tools/validation';
+import { problemsOf, type Problem } from '@puzzle-book/engine/tools/validation';
 import { isWordTool } from '@puzzle-book/engine/tools/wordTool';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { useShortcuts } from '../../platform/window';
@@ -12,7 +12,7 @@ import { addList } from '../../tools/shared/entries';
 import { Button, IconButton } from '../../ui/Button';
 import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
-import { Header, Scroller } from '../../ui/Screen';
+import { Header, Scroller, type ScrollerHandle } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useIsWide, usePalette } from '../../ui/theme';
 import { ActionBar } from './ActionBar';
@@ -49,11 +49,14 @@ export function Editor(props: EditorProps) {
   const state = useStore(session.store);
   const { past, present: project, future } = state.history;
   const { payload } = project;
-  const problems = useMemo(() => problemsOf(tool, payload), [tool, payload]);
+  const problems = problemsOf(tool, payload);
   const [tab, setTab] = useState(front.tabs[0]);
-  const actions = useEditorActions(props, (problem) =>
-    setTab(front.tabs.find((each) => showsProblem(each, problem)) ?? tab),
-  );
+  const [blocking, setBlocking] = useState<Problem>();
+  const scroller = useRef<ScrollerHandle>(null);
+  const actions = useEditorActions(props, (problem) => {
+    setTab(front.tabs.find((each) => showsProblem(each, problem)) ?? tab);
+    setBlocking({ ...problem });
+  });
   const listImport = useListImport(isWordTool(tool) ? (list) => addList(session, list) : null);
   const generated = tool.isGenerated(payload);
   const report = useMemo(() => (generated ? tool.report(payload) : undefined), [tool, payload, generated]);
@@ -67,6 +70,9 @@ export function Editor(props: EditorProps) {
     () => problems.every(({ unfinished }) => unfinished) && actions.task.dismiss(),
   );
   useEffect(() => void dismissFault(), [payload]);
+  // The warnings of a new puzzle stand above the settings, which may be scrolled far down.
+  const showWarnings = useEffectEvent(() => report?.warnings.length && scroller.current?.scrollTo({ y: 0 }));
+  useEffect(() => void showWarnings(), [payload.seed]);
 
   const preview = (
     <Preview session={session} project={project} summary={report?.summary} onPageSetup={openPageSetup} />
@@ -77,8 +83,16 @@ export function Editor(props: EditorProps) {
       gap={0}
       style={[{ backgroundColor: palette.card }, wide && { maxWidth: Math.min(SETTINGS_WIDTH, width / 2) }]}
     >
-      <Tabs tabs={front.tabs} current={tab} problems={problems} onChange={setTab} />
-      <Scroller key={tab.name}>
+      <Tabs
+        tabs={front.tabs}
+        current={tab}
+        problems={problems}
+        onChange={(chosen) => {
+          setTab(chosen);
+          setBlocking(undefined);
+        }}
+      />
+      <Scroller key={tab.name} ref={scroller}>
         {state.draftFault ? (
           <Notice kind="error" message={`Your changes are only in memory. ${state.draftFault}`} />
         ) : null}
@@ -89,7 +103,13 @@ export function Editor(props: EditorProps) {
             ))}
           </Notice>
         ))}
-        <tab.Panel session={session} payload={payload} problems={problems} onImport={listImport.pick} />
+        <tab.Panel
+          session={session}
+          payload={payload}
+          problems={problems}
+          blocking={blocking}
+          onImport={listImport.pick}
+        />
       </Scroller>
       <ActionBar
         task={actions.task}

@@ -76,7 +76,7 @@ export function printFaults(page, marginMm) {
     if (run.size < 7) faults.push(`“${run.text}” is ${run.size} pt`);
     const within = (edge) =>
       box.left > edge.left && box.right < edge.right && box.top > edge.top && box.bottom < edge.bottom;
-    if (edges.some((edge) => overlap(edge, box) && !within(edge)))
+    if (edges.some((edge) => !within(edge) && run.boxes.some((glyph) => overlap(edge, glyph))))
       faults.push(`“${run.text}” crosses a line`);
     for (const other of runs.slice(0, at)) {
       if (overlap(box, other.box) && run.boxes.some((a) => other.boxes.some((b) => overlap(a, b)))) {
