@@ -31,6 +31,13 @@ test.concurrent('Hermes makes the same crosswords as Node from the same seeds', 
   expect(hermes).toEqual(node);
 });
 
+test.concurrent('Hermes makes the same sudoku as Node from the same seeds', async () => {
+  const batches = ['sudoku9', 'sudoku6', 'sudoku4'].map((kind) => ({ kind, difficulty: 'mixed', count: 8 }));
+  const [node, hermes] = await onBoth('../../bench/workloads/sudoku.js', 'makeEach', batches);
+  expect(node.flat()).toHaveLength(24);
+  expect(hermes).toEqual(node);
+});
+
 test.concurrent('Hermes writes a PDF of the same pages', async () => {
   const puzzles = await runOn(
     'node',

@@ -19,9 +19,9 @@ import { run } from './run';
 /** Says where the user can find the field of a problem: a flag, or a line of a file. */
 export type Locate = (problem: Problem) => string | undefined;
 
-export function refuseProblems(tool: Tool, payload: BasePayload, locate: Locate): void {
+export function refuseProblems(tool: Tool, payload: BasePayload, locate?: Locate): void {
   const faults = problemsOf(tool, payload).map(
-    (problem) => `${locate(problem) ?? `--${problem.path}`}: ${problem.message}`,
+    (problem) => `${locate?.(problem) ?? `--${problem.path}`}: ${problem.message}`,
   );
   if (faults.length > 0) throw new UserError(faults.join('\n'));
 }
@@ -65,7 +65,7 @@ export async function makeAndDeliver<Payload extends BasePayload>(
   tool: Tool<Payload>,
   settings: Partial<Payload>,
   flags: MakeFlags,
-  source: { stem: string; locate: Locate },
+  source: { stem: string; locate?: Locate },
 ): Promise<void> {
   const shared = given({ seed: flags.seed ?? randomInt(MAX_SEED), language: flags.language });
   const payload = { ...tool.defaults, ...given(settings), ...styleSettings(flags), ...shared };

@@ -162,3 +162,23 @@ test('one word puzzle’s project is the list for another', () => {
   });
   expect(c).toMatchObject({ entries: a.entries, title: 'Sky', theme: 'bold' });
 });
+
+test('sudoku are printed six to a page with their levels, and their answers twelve', () => {
+  expect(run('sudoku --difficulty mixed --count 12 --per-page 6 --seed 4 -o a.json').status).toBe(0);
+  expect(run('export a.json -o a.pdf').status).toBe(0);
+  const pdf = readPdf(at('a.pdf'));
+  const { tool, payload } = project('a.json');
+  expect([tool, pdf.sizes.length]).toEqual(['number', 3]);
+  expect(pdf.text(1)).toMatch(/No\. 1 +Easy[^]*No\. 6 +Medium/);
+  expect(pdf.text(3)).toMatch(/No\. 12 +Expert/);
+  expect(pdf.text(3).replaceAll(' ', '')).toContain(payload.puzzles[11].solution[8].join(''));
+  expect(inkShare(pdf.image(1, 72))).toBeGreaterThan(0.02);
+});
+
+test('a level is refused for 4×4, which has only one', () => {
+  expect(run('sudoku --kind sudoku4 --difficulty hard')).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('one level'),
+  });
+  expect(run('sudoku --kind sudoku4').stderr).toContain('Wrote sudoku.pdf (4 puzzles');
+});

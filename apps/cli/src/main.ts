@@ -5,6 +5,7 @@ import { version } from '../../../package.json';
 import { crosswordCommand } from './commands/crossword';
 import { exportCommand } from './commands/export';
 import { serveCommand } from './commands/serve';
+import { sudokuCommand } from './commands/sudoku';
 import { wordSearchCommand } from './commands/wordsearch';
 
 const program = new Command('puzzle-book')
@@ -13,6 +14,7 @@ const program = new Command('puzzle-book')
   .addCommand(serveCommand, { isDefault: true })
   .addCommand(crosswordCommand)
   .addCommand(wordSearchCommand)
+  .addCommand(sudokuCommand)
   .addCommand(exportCommand);
 
 try {

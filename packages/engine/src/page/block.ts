@@ -24,6 +24,8 @@ export interface Sheet {
   answer: Block;
 }
 
+export const ANSWER_DENSITIES = [12, 9, 6, 4, 2, 1];
+
 export interface Printout {
   sheets: Sheet[];
   puzzlesPerPage: number;

@@ -23,6 +23,8 @@ const GENEROUS = 0.88;
 const CRAMPED = 0.6;
 const SMALLEST_EASY_LIST_TYPE = 8;
 const USUAL_LIST_TYPE = { words: 14, sentences: 12 };
+/** Type grows until the page is only this many ems across. */
+const EMS_ACROSS = { words: 30, sentences: 38 };
 const LIST_SHARES_BESIDE = [0.25, 0.34, 0.44, 0.54];
 
 const widthWithin = (figure: Figure, { width, height }: Size) =>
@@ -83,7 +85,10 @@ export function figureWithList(figure: Figure, list: List, style: Style): Block 
 
     // A page with room to spare under the whole figure uses it for larger type.
     function enlarged(fitting: Arrangement, size: number): Part {
-      const most = Math.max(USUAL_LIST_TYPE[list.kind], Math.min(area.width, area.height) / 30);
+      const most = Math.max(
+        USUAL_LIST_TYPE[list.kind],
+        Math.min(area.width, area.height) / EMS_ACROSS[list.kind],
+      );
       const larger =
         size + 1 <= most &&
         arrangements(figure, list, size + 1, area, style).find(({ figureWidth }) => figureWidth === largest);

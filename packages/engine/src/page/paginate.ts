@@ -1,7 +1,7 @@
 import { chunks } from '../core/chunks';
 import { UserError } from '../core/errors';
 import { millimeters } from '../core/units';
-import type { Part, Printout, Sheet } from './block';
+import { ANSWER_DENSITIES, type Part, type Printout, type Sheet } from './block';
 import { heading, type HeadingText } from './heading';
 import { group, type Item, type Page, type Size } from './model';
 import { MARGIN_MM, PAGE_SIZE_IDS, PAGE_SIZES, paperSize, type PageSetup } from './setup';
@@ -20,7 +20,6 @@ type Side = 'puzzle' | 'answer';
 /** What one page shows inside its margins. */
 type Content = () => Item[];
 
-const ANSWER_DENSITIES = [12, 9, 6, 4, 2, 1];
 /** Room inside the margins for the letters that overhang their own width. */
 const OVERHANG = 1;
 

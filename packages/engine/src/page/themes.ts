@@ -17,6 +17,8 @@ export interface Theme {
   gridWeight: Weight;
   /** The border of a grid, inside a box of this size. */
   frame: (width: number, height: number) => Item[];
+  /** How far in from the edge of that box a grid's own lines meet the frame. */
+  frameInside: (width: number) => number;
   /** The share of its side by which a small box, such as a tick box, is rounded. */
   rounding: number;
   /** A grid that is written in: its lines between cells and round groups of them, and its dead squares. */
@@ -56,6 +58,7 @@ export const THEMES = {
       border(width, height, 0, scaled(1.8, width)),
       border(width, height, scaled(4.4, width), HAIRLINE),
     ],
+    frameInside: (width) => scaled(4.4, width) + HAIRLINE / 2,
     rounding: 0,
     ruling: { thin: HAIRLINE, thick: 2, tint: BLACK, block: '#8c8c8c' },
   },
@@ -70,6 +73,7 @@ export const THEMES = {
     },
     gridWeight: 'bold',
     frame: (width, height) => [border(width, height, 0, scaled(5, width))],
+    frameInside: (width) => scaled(5, width) - HAIRLINE / 2,
     rounding: 0,
     ruling: { thin: 1.3, thick: 3.4, tint: BLACK, block: BLACK },
   },
@@ -88,6 +92,7 @@ export const THEMES = {
     },
     gridWeight: 'regular',
     frame: (width, height) => [border(width, height, 0, scaled(2.4, width), width / 28)],
+    frameInside: (width) => scaled(2.4, width) / 2,
     rounding: 0.5,
     ruling: { thin: 1, thick: 2.2, tint: '#595959', block: '#b3b3b3' },
   },
@@ -99,6 +104,7 @@ export const THEMES = {
     frame: (width, height) => [
       stroked(joined([HAIRLINE / 2, height - HAIRLINE / 2].map((y) => line(0, y, width, y))), HAIRLINE),
     ],
+    frameInside: () => HAIRLINE / 2,
     rounding: 0.2,
     ruling: { thin: HAIRLINE, thick: 1.1, tint: '#8c8c8c', block: '#d9d9d9' },
   },

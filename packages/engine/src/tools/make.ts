@@ -1,6 +1,6 @@
 // The only ways from settings to a puzzle, and from a puzzle to pages. Both pass through the tool's check.
 import { UserError } from '../core/errors';
-import type { Job } from '../core/job';
+import { step, type Job } from '../core/job';
 import type { Fonts } from '../page/fonts';
 import { paginate, type Pagination } from '../page/paginate';
 import type { PageSetup } from '../page/setup';
@@ -8,17 +8,45 @@ import { createStyle } from '../page/style';
 import type { BasePayload, Tool } from './tool';
 import { problemsOf } from './validation';
 
-export function* makePuzzle<Payload extends BasePayload>(
+/** An editor's batch stops after this long, and keeps what it has. */
+export const BATCH_LIMIT_MS = 20_000;
+
+export interface Watcher<Payload> {
+  /** The clock for `BATCH_LIMIT_MS`. */
+  now: () => number;
+  /** Hears of the batch so far, after each puzzle that has passed its check. */
+  onMade: (payload: Payload) => void;
+}
+
+export function isUnfinished(tool: Tool, payload: BasePayload): boolean {
+  const batch = tool.batch?.(payload);
+  return batch ? batch.made < batch.wanted : !tool.isGenerated(payload);
+}
+
+/** Makes what a payload still lacks. A batch ends with the same puzzles however often it was stopped. */
+export function* finishPuzzle<Payload extends BasePayload>(
   tool: Tool<Payload>,
   payload: Payload,
+  watcher?: Watcher<Payload>,
 ): Job<Payload> {
   const [problem] = problemsOf(tool, payload);
   if (problem) throw new UserError(problem.message);
-  const made = yield* tool.generate(payload);
-  const [fault] = tool.verify(made, 'new');
-  if (fault) throw new Error(`The puzzle failed its check, and was not kept. ${fault}`);
-  return made;
+  const start = watcher?.now() ?? 0;
+  while (isUnfinished(tool, payload)) {
+    const { made, wanted } = tool.batch?.(payload) ?? { made: 0, wanted: 1 };
+    payload = yield* step(tool.generate(payload), made, wanted);
+    const [fault] = tool.verify(payload, 'new');
+    if (fault) throw new Error(`The puzzle failed its check, and was not kept. ${fault}`);
+    watcher?.onMade(payload);
+    if (watcher && watcher.now() - start >= BATCH_LIMIT_MS) break;
+  }
+  return payload;
 }
+
+export const makePuzzle = <Payload extends BasePayload>(
+  tool: Tool<Payload>,
+  payload: Payload,
+): Job<Payload> => finishPuzzle(tool, { ...payload, ...tool.blank });
 
 export const sameRecipe = <Payload extends BasePayload>(tool: Tool<Payload>, one: Payload, other: Payload) =>
   JSON.stringify(tool.recipe(one)) === JSON.stringify(tool.recipe(other));

@@ -1,8 +1,9 @@
 import { crosswordTool } from './crossword/tool';
+import { sudokuTool } from './sudoku/tool';
 import type { Tool } from './tool';
 import { wordSearchTool } from './wordsearch/tool';
 
-export const TOOLS: readonly Tool[] = [crosswordTool, wordSearchTool];
+export const TOOLS: readonly Tool[] = [crosswordTool, wordSearchTool, sudokuTool];
 
 export const findTool = (id: unknown): Tool | undefined => TOOLS.find((tool) => tool.id === id);
 

@@ -39,6 +39,8 @@ export interface Tool<Payload extends BasePayload = BasePayload> {
   /** The settings that the puzzle is made from, the seed aside. A change to them clears the puzzle. */
   recipe(payload: Payload): unknown;
   isGenerated(payload: Payload): boolean;
+  /** For a tool that makes many puzzles. Its `generate` adds the next one, whose seed is its own. */
+  batch?(payload: Payload): { made: number; wanted: number };
   generate(payload: Payload): Job<Payload>;
   /**
    * The puzzle's faults, found without the generator's code. Standards that may rise in a later release,

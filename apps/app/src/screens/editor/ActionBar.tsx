@@ -1,4 +1,4 @@
-import { mdiAutoFix, mdiExportVariant, mdiRefresh } from '@mdi/js';
+import { mdiAutoFix, mdiExportVariant, mdiPlay, mdiRefresh } from '@mdi/js';
 import { Button } from '../../ui/Button';
 import { Column, Row } from '../../ui/layout';
 import { Notice, Progress } from '../../ui/Notice';
@@ -8,11 +8,13 @@ import type { useTask } from '../../ui/useTask';
 interface Props {
   task: ReturnType<typeof useTask>;
   generated: boolean;
+  /** Given while a batch has stopped short. */
+  onContinue?: () => void;
   onGenerate: () => void;
   onExport: () => void;
 }
 
-export function ActionBar({ task, generated, onGenerate, onExport }: Props) {
+export function ActionBar({ task, generated, onContinue, onGenerate, onExport }: Props) {
   return (
     <Column
       style={{
@@ -30,9 +32,9 @@ export function ActionBar({ task, generated, onGenerate, onExport }: Props) {
         <Row gap={12}>
           <Button
             kind={generated ? 'plain' : 'main'}
-            icon={generated ? mdiRefresh : mdiAutoFix}
-            label={generated ? 'Regenerate' : 'Generate'}
-            onPress={onGenerate}
+            icon={onContinue ? mdiPlay : generated ? mdiRefresh : mdiAutoFix}
+            label={onContinue ? 'Continue' : generated ? 'Regenerate' : 'Generate'}
+            onPress={onContinue ?? onGenerate}
             style={{ flex: 1 }}
           />
           {generated ? (

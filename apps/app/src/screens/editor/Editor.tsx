@@ -1,4 +1,5 @@
 import { mdiFileCogOutline, mdiRedo, mdiUndo } from '@mdi/js';
+import { isUnfinished } from '@puzzle-book/engine/tools/make';
 import { problemsOf, type Problem } from '@puzzle-book/engine/tools/validation';
 import { isWordTool } from '@puzzle-book/engine/tools/wordTool';
 import { useIsFocused } from '@react-navigation/native';
@@ -74,8 +75,20 @@ export function Editor(props: EditorProps) {
   const showWarnings = useEffectEvent(() => report?.warnings.length && scroller.current?.scrollTo({ y: 0 }));
   useEffect(() => void showWarnings(), [payload.seed]);
 
+  const { making } = actions;
+  const growing = useMemo(
+    () =>
+      making && { ...project, payload: making, pageSetup: { ...project.pageSetup, includeSolutions: false } },
+    [project, making],
+  );
   const preview = (
-    <Preview session={session} project={project} summary={report?.summary} onPageSetup={openPageSetup} />
+    <Preview
+      session={session}
+      project={growing ?? project}
+      summary={(making ? tool.report(making) : report)?.summary}
+      showsLastPage={growing !== undefined}
+      onPageSetup={openPageSetup}
+    />
   );
   const settings = (
     <Column
@@ -96,7 +109,7 @@ export function Editor(props: EditorProps) {
         {state.draftFault ? (
           <Notice kind="error" message={`Your changes are only in memory. ${state.draftFault}`} />
         ) : null}
-        {report?.warnings.map(({ message, remedies }) => (
+        {(making ? [] : (report?.warnings ?? [])).map(({ message, remedies }) => (
           <Notice key={message} message={message}>
             {remedies.map(({ label, change }) => (
               <Button key={label} label={label} onPress={() => actions.generate(change)} />
@@ -114,6 +127,7 @@ export function Editor(props: EditorProps) {
       <ActionBar
         task={actions.task}
         generated={generated}
+        onContinue={generated && isUnfinished(tool, payload) ? actions.carryOn : undefined}
         onGenerate={() => actions.generate()}
         onExport={actions.openExport}
       />

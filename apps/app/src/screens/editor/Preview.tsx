@@ -62,15 +62,17 @@ interface Props {
   project: Project;
   /** Absent until the puzzle is generated. */
   summary?: string;
+  /** Follows a batch as it grows. */
+  showsLastPage: boolean;
   onPageSetup: () => void;
 }
 
-export function Preview({ session, project, summary, onPageSetup }: Props) {
+export function Preview({ session, project, summary, showsLastPage, onPageSetup }: Props) {
   const { pages, refusal } = previewOf(session, project);
   const [wanted, setWanted] = useState(0);
   const [room, setRoom] = useState<Size>();
   const [zoomed, setZoomed] = useState(false);
-  const index = Math.min(wanted, pages.length - 1);
+  const index = Math.min(showsLastPage ? Infinity : wanted, pages.length - 1);
   const page = pages[index];
   const place = `Page ${index + 1} of ${pages.length}`;
   const desk = { backgroundColor: usePalette().desk, paddingHorizontal: 12 };

@@ -1,6 +1,4 @@
 import { UserError } from '@puzzle-book/engine/core/errors';
-import { childSeed } from '@puzzle-book/engine/core/random';
-import { makePuzzle, sameRecipe } from '@puzzle-book/engine/tools/make';
 import type { BasePayload } from '@puzzle-book/engine/tools/tool';
 import { problemsOf, type Problem } from '@puzzle-book/engine/tools/validation';
 import { usePreventRemove } from '@react-navigation/native';
@@ -15,6 +13,7 @@ import { isDirty, type Session } from '../../session/session';
 import { addTyped } from '../../tools/shared/entries';
 import { useQuestion } from '../../ui/Dialog';
 import { useTask, type RunJob } from '../../ui/useTask';
+import { useGeneration } from './useGeneration';
 
 export interface EditorProps extends ScreenProps<'Editor'> {
   session: Session;
@@ -28,6 +27,7 @@ export function useEditorActions(
   const { tool } = session;
   const task = useTask();
   const [dialog, ask] = useQuestion();
+  const generation = useGeneration(session);
 
   /** Takes in what is still in the entry box, and stops at the first problem that `blocks`. */
   function prepare(blocks: (problem: Problem) => boolean) {
@@ -39,19 +39,9 @@ export function useEditorActions(
     throw new UserError(problem.unfinished ? problem.message : 'Fix the fault marked in red first.');
   }
 
-  async function generate(run: RunJob) {
+  async function generate(run: RunJob, from: 'afresh' | 'where it stopped' = 'afresh') {
     prepare(() => true);
-    const before = session.project().payload;
-    const made = await run(
-      makePuzzle(tool, { ...before, seed: childSeed(before.seed, Date.now() % 2 ** 31) }),
-    );
-    // Settings may have changed meanwhile: a new style is kept, and a new list makes this puzzle void.
-    const { payload } = session.project();
-    if (!sameRecipe(tool, payload, before)) return;
-    const puzzle = Object.entries(made).filter(
-      ([field, value]) => field in tool.blank || value !== before[field as keyof BasePayload],
-    );
-    session.setPayload({ ...payload, ...Object.fromEntries(puzzle) });
+    await generation.make(run, from);
   }
 
   async function save() {
@@ -84,6 +74,8 @@ export function useEditorActions(
   return {
     task,
     dialog,
+    making: generation.making,
+    carryOn: () => task.start((run) => generate(run, 'where it stopped')),
     save: () => task.start(save),
     generate(settings: Partial<BasePayload> = {}) {
       session.set(settings);

@@ -6,6 +6,7 @@ import { Field } from '../../ui/Field';
 import { Stepper } from '../../ui/Stepper';
 import { faultOf, setterOf, type PanelProps, type Tab } from '../toolFront';
 import { wordPuzzleOf } from './entries';
+import { NameLine } from './NameLine';
 
 function ClassPanel<Payload extends WordPayload>({
   Own,
@@ -17,11 +18,7 @@ function ClassPanel<Payload extends WordPayload>({
   const setup = useStore(session.store, (state) => state.history.present.pageSetup);
   return (
     <>
-      <Toggle
-        label="Name and date line"
-        value={payload.nameLine}
-        onChange={(nameLine) => set({ nameLine })}
-      />
+      <NameLine session={session} payload={payload} />
       <Toggle
         label="Instructions"
         value={payload.instructions !== null}

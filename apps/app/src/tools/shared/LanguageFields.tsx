@@ -1,8 +1,18 @@
-import { keepsAccentsByDefault, LANGUAGE_NAMES, LANGUAGES } from '@puzzle-book/engine/core/language';
+import {
+  keepsAccentsByDefault,
+  LANGUAGE_NAMES,
+  LANGUAGES,
+  type Language,
+} from '@puzzle-book/engine/core/language';
 import type { WordPayload } from '@puzzle-book/engine/tools/wordTool';
 import { Choice, Toggle } from '../../ui/Choice';
 import { setterOf, type PanelProps } from '../toolFront';
 
+export const LanguageChoice = (props: { value: Language; onChange: (language: Language) => void }) => (
+  <Choice label="Language" options={LANGUAGES} nameOf={(language) => LANGUAGE_NAMES[language]} {...props} />
+);
+
+/** For a word puzzle, where the language also sets the spelling. */
 export function LanguageFields<Payload extends WordPayload>({
   session,
   payload,
@@ -10,10 +20,7 @@ export function LanguageFields<Payload extends WordPayload>({
   const set = setterOf<WordPayload>(session);
   return (
     <>
-      <Choice
-        label="Language"
-        options={LANGUAGES}
-        nameOf={(language) => LANGUAGE_NAMES[language]}
+      <LanguageChoice
         value={payload.language}
         onChange={(language) => set({ language, keepAccents: keepsAccentsByDefault(language) })}
       />
