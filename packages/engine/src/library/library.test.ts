@@ -5,6 +5,7 @@ import { finish } from '../core/job';
 import { fonts } from '../page/testing/fonts';
 import { textOf } from '../page/testing/inspect';
 import { makePuzzle, pagesOf } from '../tools/make';
+import { toolOf } from '../tools/registry';
 import { wordSearchTool as tool } from '../tools/wordsearch/tool';
 import { createQueue, StorageFull } from './host';
 import { createLibrary } from './library';
@@ -207,10 +208,17 @@ test('an export that would not fit is refused before it starts', async () => {
   expect([...disk.files.keys()]).toEqual(paths);
 });
 
-test('a library stored in format 1 opens whole, and prints its own grid', async () => {
-  const stored = JSON.parse(readFileSync(new URL('fixtures/format-1.json', import.meta.url), 'utf8'));
+const fixture = (name) => JSON.parse(readFileSync(new URL(`fixtures/${name}.json`, import.meta.url), 'utf8'));
+
+function hostWith(stored) {
   const host = memoryHost();
   for (const [path, text] of Object.entries(stored)) host.disk.files.set(path, strToU8(text));
+  return host;
+}
+
+test('a library stored in format 1 opens whole, and prints its own grid', async () => {
+  const stored = fixture('format-1');
+  const host = hostWith(stored);
   const { projects, unreadable } = await contents(host.disk);
   const { payload: original, pageSetup } = JSON.parse(stored['projects/main.1.json']);
   expect(unreadable).toEqual([]);
@@ -221,4 +229,33 @@ test('a library stored in format 1 opens whole, and prints its own grid', async 
   expect(await createLibrary(host).listDrafts()).toMatchObject([{ typed: 'half a wo', base: 1 }]);
   const [page] = pagesOf(tool, projects[0].payload, pageSetup, fonts).pages;
   expect(textOf(page)).toContain(original.grid.map((row) => row.join('')).join('\n'));
+});
+
+test('a format 1 word search gains the class settings, switched off, in projects and in drafts', async () => {
+  const library = createLibrary(hostWith(fixture('format-1')));
+  const off = {
+    instructions: null,
+    wordBank: false,
+    starterLetters: false,
+    listClues: false,
+    versions: 1,
+    otherVersions: [],
+  };
+  expect((await library.loadProject('main')).value.payload).toMatchObject(off);
+  expect((await library.listDrafts())[0].project.payload).toMatchObject(off);
+});
+
+test('a library stored in format 2 opens whole, and each of its projects prints', async () => {
+  const stored = fixture('format-2');
+  const library = createLibrary(hostWith(stored));
+  const originals = Object.keys(stored)
+    .filter((path) => path.startsWith('projects/'))
+    .map((path) => JSON.parse(stored[path]));
+  expect(originals.length).toBeGreaterThanOrEqual(3);
+  expect((await library.listProjects()).rows).toHaveLength(originals.length);
+  for (const { id, payload, pageSetup } of originals) {
+    const { value } = await library.loadProject(id);
+    expect(value).toMatchObject({ payload, pageSetup });
+    expect(textOf(pagesOf(toolOf(value), value.payload, pageSetup, fonts).pages[0])).toContain(payload.title);
+  }
 });

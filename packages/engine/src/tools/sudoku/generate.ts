@@ -1,87 +1,54 @@
-// Fills a grid at random, takes clues out while the level's techniques still solve it, and grades the rest.
+// Fills a grid at random, takes clues out, and grades what is left. A near miss has its clues moved, one at
+// a time, which costs a fraction of starting again.
 import { chunks } from '../../core/chunks';
 import type { Job } from '../../core/job';
-import { createRandom, shuffle, type Random } from '../../core/random';
+import { createRandom } from '../../core/random';
+import { dig } from './dig';
 import type { Geometry } from './geometry';
-import { ALL_SINGLES, climb, grade, rankOf } from './grade';
+import { ALL_SINGLES, grade, rankOf } from './grade';
 import type { Standard, Sudoku } from './puzzle';
-import { CANDIDATES, digitOf, FILLED, fillSingles, findSolution, load, type Cells } from './solver';
+import { digitOf, FILLED, fillSingles, findSolution, load } from './solver';
 
-/** The rarest level is met about once in 50 attempts, so only a standard that cannot be met gets here. */
-const MOST_ATTEMPTS = 20_000;
-
-/** Whether a puzzle that could be solved still can be. It can if the removed digits can be worked out again. */
-function survives(
-  geometry: Geometry,
-  cells: Cells,
-  solution: Int32Array,
-  removed: number[],
-  ceiling: number,
-) {
-  const isOpen = (cell: number) => (cells[cell] & CANDIDATES) !== 0;
-  const isDone = () => !removed.some(isOpen);
-  if (ceiling < ALL_SINGLES) return climb(geometry, cells, 0, ceiling, isDone) !== null;
-  fillSingles(geometry, cells);
-  if (ceiling === ALL_SINGLES || isDone()) return isDone();
-  // Most failures have a second solution, which is far quicker to find than the techniques are to exhaust.
-  for (const cell of removed.filter(isOpen)) {
-    const otherwise = cells.slice();
-    otherwise[cell] &= ~solution[cell];
-    if (findSolution(geometry, otherwise)) return false;
-  }
-  return climb(geometry, cells, ALL_SINGLES, ceiling, isDone) !== null;
-}
-
-/** The givens that are left, as bits, or `null` if they are too many. */
-function dig(
-  geometry: Geometry,
-  solution: Int32Array,
-  standard: Standard,
-  random: Random,
-): Int32Array | null {
-  const { cellCount } = geometry;
-  const [fewest, most] = standard.clues;
-  const [floor, ceiling] = standard.techniques.map(rankOf);
-  // Few grids need more than singles, and those only once every spare clue has gone.
-  const wanted = floor > ALL_SINGLES ? fewest : fewest + random.below(most - fewest + 1);
-  const groups = Array.from(
-    { length: standard.symmetric ? Math.ceil(cellCount / 2) : cellCount },
-    (_, cell) => (standard.symmetric && 2 * cell + 1 < cellCount ? [cell, cellCount - 1 - cell] : [cell]),
-  );
-  const givens = solution.slice();
-  const cells = new Int32Array(cellCount);
-  let clues = cellCount;
-  for (const removed of shuffle(groups, random)) {
-    if (clues - removed.length < wanted) continue;
-    for (const cell of removed) givens[cell] = 0;
-    if (survives(geometry, load(geometry, givens, cells), solution, removed, ceiling))
-      clues -= removed.length;
-    else for (const cell of removed) givens[cell] = solution[cell];
-  }
-  return clues <= most ? givens : null;
-}
+/** Far more than any level takes, so only a standard that cannot be met gets here. */
+const MOST_GRIDS = 10_000;
+const MOVES_A_GRID = 15;
 
 export function* generateSudoku(
   geometry: Geometry,
-  standard: Standard,
+  { clues: [fewest, most], techniques, symmetric = false }: Standard,
   seed: number,
   isTaken: (givens: number[][]) => boolean,
 ): Job<Omit<Sudoku, 'difficulty'>> {
   const { size, cellCount } = geometry;
   const random = createRandom(seed);
-  const [floor, ceiling] = standard.techniques.map(rankOf);
+  const [floor, ceiling] = techniques.map(rankOf);
+  const beyondSingles = floor > ALL_SINGLES;
   const rowsOf = (bits: Int32Array) => chunks(Array.from(bits, digitOf), size);
-  for (let attempt = 0; attempt < MOST_ATTEMPTS; attempt++) {
+  const scratch = new Int32Array(cellCount);
+
+  function judge(bits: Int32Array) {
+    if (bits.filter(Boolean).length > most) return null;
+    if (beyondSingles && fillSingles(geometry, load(geometry, bits, scratch)) === 0) return null;
+    const givens = rowsOf(bits);
+    const technique = grade(geometry, givens.flat());
+    const inLevel = technique && rankOf(technique) >= floor && rankOf(technique) <= ceiling;
+    return inLevel && !isTaken(givens) ? { givens, technique } : null;
+  }
+
+  for (let grids = 0; grids < MOST_GRIDS; grids++) {
     yield 0;
     const empty = new Int32Array(cellCount).fill((1 << size) - 1);
     const solution = findSolution(geometry, empty, random)?.map((cell) => cell >>> FILLED);
-    const bits = solution && dig(geometry, solution, standard, random);
-    if (!solution || !bits) continue;
-    const givens = rowsOf(bits);
-    const technique = grade(geometry, givens.flat());
-    if (technique && rankOf(technique) >= floor && rankOf(technique) <= ceiling && !isTaken(givens)) {
-      return { givens, solution: rowsOf(solution), technique };
+    if (!solution) break;
+    // Few puzzles need more than singles, and those only once every spare clue has gone.
+    const fewestClues = beyondSingles ? fewest : fewest + random.below(most - fewest + 1);
+    const { givens, moveClue } = dig(geometry, solution, { fewestClues, ceiling, symmetric }, random);
+    let found = judge(givens);
+    for (let moves = 0; !found && beyondSingles && moves < MOVES_A_GRID; moves++) {
+      yield 0;
+      if (moveClue()) found = judge(givens);
     }
+    if (found) return { ...found, solution: rowsOf(solution) };
   }
   throw new Error('No puzzle of this level was found.');
 }

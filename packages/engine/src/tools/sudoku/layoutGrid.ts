@@ -10,6 +10,9 @@ import type { Geometry } from './geometry';
 const DIGIT_HEIGHT = { easy: 0.46, tight: 0.6 };
 const LARGEST_CELL = 110;
 const GIVEN_GRAY = '#dedede';
+const ANSWER_LINE_GRAY = '#8c8c8c';
+/** The least weight of a box's line, in those of a cell's. Boxes must show at a glance. */
+const BOX_LINE = { puzzle: 2.7, answer: 1.7 };
 
 /** The straight runs of cell edges that do, or do not, part two boxes. */
 function rules({ size, boxes }: Geometry, betweenBoxes: boolean, cell: number): Path {
@@ -71,8 +74,13 @@ export function gridFigure(
     return [
       group(inset, inset, [
         ...(solution ? [filled(joined(shades), GIVEN_GRAY)] : []),
-        stroked(rules(geometry, false, cell), thin, { color: theme.ruling.tint }),
-        stroked(rules(geometry, true, cell), Math.max(2 * thin, scaled(theme.ruling.thick, width))),
+        stroked(rules(geometry, false, cell), thin, {
+          color: solution ? ANSWER_LINE_GRAY : theme.ruling.tint,
+        }),
+        stroked(
+          rules(geometry, true, cell),
+          Math.max(BOX_LINE[solution ? 'answer' : 'puzzle'] * thin, scaled(theme.ruling.thick, width)),
+        ),
         ...drawCells(digits(givens, true), type),
         ...drawCells(digits(solution ?? [], false), { ...type, face: style.regular }),
       ]),
