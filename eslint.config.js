@@ -10,8 +10,9 @@ const LAYERS = {
   core: [],
   words: ['core'],
   page: ['core'],
+  lineart: ['core'],
   export: ['core', 'page'],
-  tools: ['core', 'page', 'words'],
+  tools: ['core', 'page', 'words', 'lineart'],
   library: ['core', 'page', 'words', 'tools'],
 };
 

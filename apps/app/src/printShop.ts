@@ -2,8 +2,9 @@
 import type { Painter } from '@puzzle-book/engine/export/painter';
 import type { FaceName } from '@puzzle-book/engine/page/families';
 import type { Fonts } from '@puzzle-book/engine/page/fonts';
-import { readFace, FACE_ASSETS } from './platform/faceAssets';
-import { loadPainter } from './platform/painter';
+import { readAsset } from './platform/assets';
+import { FACE_ASSETS } from './platform/faceAssets';
+import { loadSkia } from './platform/skia';
 
 export interface PrintShop {
   fonts: Fonts;
@@ -12,12 +13,13 @@ export interface PrintShop {
 
 async function load(): Promise<PrintShop> {
   const names = Object.keys(FACE_ASSETS) as FaceName[];
-  const [{ createFonts }, painter, files] = await Promise.all([
+  const [{ createFonts }, { createPainter }, skia, files] = await Promise.all([
     import('@puzzle-book/engine/page/fonts'),
-    loadPainter(),
-    Promise.all(names.map(readFace)),
+    import('@puzzle-book/engine/export/painter'),
+    loadSkia(),
+    Promise.all(names.map((name) => readAsset(FACE_ASSETS[name]))),
   ]);
-  return { fonts: createFonts((name) => files[names.indexOf(name)]), painter };
+  return { fonts: createFonts((name) => files[names.indexOf(name)]), painter: createPainter(skia) };
 }
 
 let loading: Promise<PrintShop> | undefined;

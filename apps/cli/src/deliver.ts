@@ -4,16 +4,18 @@ import { parse } from 'node:path';
 import { UserError } from '@puzzle-book/engine/core/errors';
 import { wait } from '@puzzle-book/engine/core/job';
 import { MAX_SEED } from '@puzzle-book/engine/core/random';
-import { outputFiles, type OutputFile } from '@puzzle-book/engine/export/files';
+import { outputFiles, type Output, type OutputFile } from '@puzzle-book/engine/export/files';
 import { encodeRecord } from '@puzzle-book/engine/library/format';
-import { newProject, type Project } from '@puzzle-book/engine/library/project';
+import { newProject, photosIn, type Project } from '@puzzle-book/engine/library/project';
 import { makePuzzle, pagesOf } from '@puzzle-book/engine/tools/make';
+import { isPictureTool } from '@puzzle-book/engine/tools/pictureTool';
 import { toolOf } from '@puzzle-book/engine/tools/registry';
 import type { BasePayload, Tool } from '@puzzle-book/engine/tools/tool';
 import { problemsOf, type Problem } from '@puzzle-book/engine/tools/validation';
 import { fonts } from './assets';
 import { unusedPdfName, writeFiles } from './disk';
 import { given, pageSettings, styleSettings, type MakeFlags, type PrintFlags } from './flags';
+import { painterFor } from './painter';
 import { run } from './run';
 
 /** Says where the user can find the field of a problem: a flag, or a line of a file. */
@@ -26,38 +28,49 @@ export function refuseProblems(tool: Tool, payload: BasePayload, locate?: Locate
   if (faults.length > 0) throw new UserError(faults.join('\n'));
 }
 
-async function filesOf(project: Project, path: string, dpi: number): Promise<OutputFile[]> {
+const FORMATS = ['pdf', 'png', 'svg', 'json'] as const;
+
+function formatOf(path: string) {
+  const format = FORMATS.find((each) => parse(path).ext.toLowerCase() === `.${each}`);
+  if (!format) throw new UserError(`${path}: the name must end in .pdf, .png, .svg or .json.`);
+  return format;
+}
+
+/** The files, and what their pages warn of. */
+async function filesOf(project: Project, path: string, dpi: number): Promise<[OutputFile[], string[]]> {
   const { name, base, ext } = parse(path);
-  const format = ext.slice(1).toLowerCase();
+  const format = formatOf(path);
   if (format === 'json') {
     const bytes = encodeRecord(project);
-    return [{ name: base, bytesAtMost: bytes.length, write: (sink) => wait(sink(bytes)) }];
+    return [[{ name: base, bytesAtMost: bytes.length, write: (sink) => wait(sink(bytes)) }], []];
   }
-  if (format !== 'pdf' && format !== 'png' && format !== 'svg') {
-    throw new UserError(`${path}: the name must end in .pdf, .png, .svg or .json.`);
-  }
-  const pages = pagesOf(toolOf(project), project.payload, project.pageSetup, fonts);
-  const files =
-    format === 'png'
-      ? outputFiles(pages, name, { format, dpi, painter: await (await import('./painter')).loadPainter() })
-      : outputFiles(pages, name, { format });
+  const tool = toolOf(project);
+  const photos = photosIn(project);
+  const pages = pagesOf(tool, project.payload, project.pageSetup, fonts);
+  const output: Output =
+    format === 'png' || photos.length > 0 ? { format, dpi, painter: await painterFor(photos) } : { format };
   // The ending keeps the case that the user typed.
-  return files.map((file) => ({ ...file, name: file.name.slice(0, -ext.length) + ext }));
+  const files = outputFiles(pages, name, output).map((file) => ({
+    ...file,
+    name: file.name.slice(0, -ext.length) + ext,
+  }));
+  return [files, tool.printWarnings?.(pages.pages) ?? []];
 }
 
 export async function deliver(project: Project, flags: PrintFlags, defaultStem: string): Promise<void> {
   const path = flags.output ?? unusedPdfName(defaultStem);
+  const tool = toolOf(project);
   const pageSetup = { ...project.pageSetup, ...pageSettings(flags) };
-  const written = await writeFiles(
-    parse(path).dir,
-    await filesOf({ ...project, pageSetup }, path, flags.dpi),
+  const [files, printWarnings] = await filesOf({ ...project, pageSetup }, path, flags.dpi);
+  const written = await writeFiles(parse(path).dir, files);
+  const { summary, warnings } = tool.report(project.payload);
+  const advised = warnings.map(({ message, remedies }) =>
+    [message, ...remedies.map(({ label, flag }) => `${label} (${flag})`)].join('. '),
   );
-  const { summary, warnings } = toolOf(project).report(project.payload);
-  for (const { message, remedies } of warnings) {
-    const advice = remedies.map(({ label, flag }) => `${label} (${flag})`);
-    console.error(`warning: ${[message, ...advice].join('. ')}.`);
-  }
-  console.error(`Wrote ${written.join(', ')} (${summary}, seed ${project.payload.seed}).`);
+  for (const warning of [...advised, ...printWarnings]) console.error(`warning: ${warning}.`);
+  console.error(
+    `Wrote ${written.join(', ')} (${summary}${isPictureTool(tool) ? '' : `, seed ${project.payload.seed}`}).`,
+  );
 }
 
 /** Makes a puzzle from a tool's own settings and the shared flags, and writes it. */
@@ -70,6 +83,8 @@ export async function makeAndDeliver<Payload extends BasePayload>(
   const shared = given({ seed: flags.seed ?? randomInt(MAX_SEED), language: flags.language });
   const payload = { ...tool.defaults, ...given(settings), ...styleSettings(flags), ...shared };
   refuseProblems(tool, payload, source.locate);
-  const made = await run(makePuzzle(tool, payload));
+  const photos = tool.photos?.(payload) ?? [];
+  const lens = photos.length > 0 ? (await painterFor(photos)).darkroom : undefined;
+  const made = await run(makePuzzle(tool, payload, lens));
   await deliver(newProject(tool, randomUUID(), new Date().toISOString(), made), flags, source.stem);
 }

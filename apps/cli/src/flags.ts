@@ -44,37 +44,42 @@ export const choice = (flags: string, about: string, values: readonly (string | 
 
 export function numberFrom(least: number, most: number, kind: 'whole number' | 'number' = 'whole number') {
   return (typed: string): number => {
-    const value = (kind === 'number' ? /^\d+(\.\d+)?$/ : /^\d+$/).test(typed) ? Number(typed) : NaN;
+    const value = (kind === 'number' ? /^[-+]?\d+(\.\d+)?$/ : /^[-+]?\d+$/).test(typed) ? Number(typed) : NaN;
     if (value >= least && value <= most) return value;
     throw new InvalidArgumentError(`Use a ${kind} from ${least} to ${most}.`);
   };
 }
 
-export const printCommand = (name: string): Command =>
+export const pageCommand = (name: string): Command =>
   new Command(name)
     .option('-o, --output <file>', 'a .pdf, .png or .svg, or .json for the project')
     .option('--title <text>', 'an empty title prints none')
     .addOption(choice('--theme <name>', 'the design', THEME_IDS))
     .addOption(choice('--font <name>', 'instead of the theme’s font', FAMILY_IDS))
-    .option('--large-print', 'type of 16 pt or more')
-    .option('--no-large-print')
     .option('--name-line', 'a line for name and date')
     .option('--no-name-line')
     .addOption(choice('--page <size>', 'the paper', Object.keys(PAGES)))
     .option('--landscape', 'turn the page on its side')
     .option('--no-landscape')
     .option('--margin <mm>', 'from 5 to 30', numberFrom(MARGIN_MM.least, MARGIN_MM.most, 'number'))
-    .addOption(choice('--solutions <where>', 'where the answers go', Object.keys(SOLUTIONS)))
     .addOption(choice('--dpi <n>', 'for PNG', RESOLUTIONS).default(300));
+
+export const printCommand = (name: string): Command =>
+  pageCommand(name)
+    .option('--large-print', 'type of 16 pt or more')
+    .option('--no-large-print')
+    .addOption(choice('--solutions <where>', 'where the answers go', Object.keys(SOLUTIONS)));
 
 export const makeCommand = (name: string): Command =>
   printCommand(name)
     .option('--seed <n>', 'the same seed gives the same puzzle', numberFrom(0, MAX_SEED))
     .addOption(choice('--language <code>', 'for labels and spelling', LANGUAGES));
 
+type Given<Settings> = { [Name in keyof Settings]?: Exclude<Settings[Name], undefined> };
+
 /** Without the settings whose flags were not given. */
-export const given = <Settings extends object>(settings: Settings): Settings =>
-  Object.fromEntries(Object.entries(settings).filter(([, value]) => value !== undefined)) as Settings;
+export const given = <Settings extends object>(settings: Settings): Given<Settings> =>
+  Object.fromEntries(Object.entries(settings).filter(([, value]) => value !== undefined)) as Given<Settings>;
 
 export const styleSettings = ({
   title,

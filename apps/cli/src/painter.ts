@@ -1,8 +1,23 @@
+// Skia takes a while to load, so only what paints or reads a photo asks for it.
+import { UserError } from '@puzzle-book/engine/core/errors';
+import { MISSING_PHOTO } from '@puzzle-book/engine/page/pictures';
 import { createPainter, type Painter } from '@puzzle-book/engine/export/painter';
-import { JsiSkApi } from '@shopify/react-native-skia/lib/module/skia/web';
-import CanvasKitInit from 'canvaskit-wasm/bin/full/canvaskit';
-import { assetPath } from './assets';
+import { checkPhotoFile } from '@puzzle-book/engine/export/photoFile';
+import type { SkiaApi } from '@puzzle-book/engine/export/skia';
 
-export async function loadPainter(): Promise<Painter> {
-  return createPainter(JsiSkApi(await CanvasKitInit({ locateFile: () => assetPath('web/canvaskit.wasm') })));
+export const loadSkia = async (): Promise<SkiaApi> => (await import('./skia')).loadSkia();
+
+let loading: Promise<Painter> | undefined;
+
+/** A project file holds its photos, as data: URIs, and no other address is ever read. */
+export async function painterFor(photos: readonly string[]): Promise<Painter> {
+  const painter = await (loading ??= loadSkia().then(createPainter));
+  for (const uri of photos.filter((each) => !painter.darkroom.has(each))) {
+    const header = /^data:image\/\w+;base64,/.exec(uri);
+    if (!header) throw new UserError(`${MISSING_PHOTO}: the project file does not hold its photo.`);
+    const bytes = Buffer.from(uri.slice(header[0].length), 'base64');
+    checkPhotoFile(bytes);
+    painter.darkroom.hold(uri, bytes);
+  }
+  return painter;
 }

@@ -2,6 +2,7 @@ import type { Painter } from '@puzzle-book/engine/export/painter';
 import type { Page } from '@puzzle-book/engine/page/model';
 import { Canvas, createPicture, Picture } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
+import { PixelRatio } from 'react-native';
 
 export interface PageCanvasProps {
   page: Page;
@@ -12,7 +13,11 @@ export interface PageCanvasProps {
 
 export function PageCanvas({ page, painter, width, height }: PageCanvasProps) {
   const picture = useMemo(
-    () => createPicture((canvas) => painter.paint(canvas, page, width, height), { width, height }),
+    () =>
+      createPicture((canvas) => painter.paint(canvas, page, width, height, PixelRatio.get()), {
+        width,
+        height,
+      }),
     [page, painter, width, height],
   );
   return (

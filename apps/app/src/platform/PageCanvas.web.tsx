@@ -1,9 +1,7 @@
+import { RGBA_8888, UNPREMULTIPLIED } from '@puzzle-book/engine/export/skia';
 import { useEffect, useRef } from 'react';
 import type { PageCanvasProps } from './PageCanvas';
 
-// The values of Skia's enums, whose module would bring all of Skia into the first download.
-const RGBA_8888 = 4;
-const UNPREMULTIPLIED = 3;
 const MOST_PIXELS_PER_POINT = 2;
 
 /** A plain canvas of pixels painted on the CPU: a tab may hold only 16 WebGL canvases, or none. */

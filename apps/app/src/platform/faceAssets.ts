@@ -10,8 +10,6 @@ import LibreBaskerville_700Bold from '@expo-google-fonts/libre-baskerville/700Bo
 import NotoSans_400Regular from '@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf';
 import NotoSans_700Bold from '@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf';
 import PatrickHand_400Regular from '@expo-google-fonts/patrick-hand/400Regular/PatrickHand_400Regular.ttf';
-import { Asset } from 'expo-asset';
-import { readUri } from './uris';
 
 export const FACE_ASSETS: Record<FaceName, number> = {
   AtkinsonHyperlegibleNext_400Regular,
@@ -26,8 +24,3 @@ export const FACE_ASSETS: Record<FaceName, number> = {
   NotoSans_700Bold,
   PatrickHand_400Regular,
 };
-
-export async function readFace(name: FaceName): Promise<Uint8Array> {
-  const asset = await Asset.fromModule(FACE_ASSETS[name]).downloadAsync();
-  return readUri(asset.localUri ?? asset.uri);
-}

@@ -16,12 +16,12 @@ export async function readPicked(
   read: () => Promise<Uint8Array>,
 ): Promise<PickedFile> {
   if (size > LARGEST_MB * 2 ** 20)
-    throw new UserError(`${name} is over ${LARGEST_MB} MB, too large for a list.`);
+    throw new UserError(`${name} is over ${LARGEST_MB} MB, too large to open.`);
   return { name, bytes: await read() };
 }
 
-/** Any type is offered, because phones disagree on the type of a .csv file. */
-export async function pickFile(): Promise<PickedFile | null> {
-  const [asset] = (await getDocumentAsync({ base64: false })).assets ?? [];
+/** A list may be of any type, because phones disagree on the type of a .csv file. */
+export async function pickFile(type = '*/*'): Promise<PickedFile | null> {
+  const [asset] = (await getDocumentAsync({ type, base64: false })).assets ?? [];
   return asset ? readPicked(asset.name, asset.size ?? 0, () => readUri(asset.uri)) : null;
 }

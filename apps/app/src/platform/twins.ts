@@ -6,8 +6,12 @@ import type * as Outlet from './outlet';
 import type * as OutletWeb from './outlet.web';
 import type * as PageCanvas from './PageCanvas';
 import type * as PageCanvasWeb from './PageCanvas.web';
-import type * as Painter from './painter';
-import type * as PainterWeb from './painter.web';
+import type * as PickPhoto from './pickPhoto';
+import type * as PickPhotoWeb from './pickPhoto.web';
+import type * as Skia from './skia';
+import type * as SkiaWeb from './skia.web';
+import type * as SliderTrack from './SliderTrack';
+import type * as SliderTrackWeb from './SliderTrack.web';
 import type * as Uris from './uris';
 import type * as UrisWeb from './uris.web';
 import type * as Window from './window';
@@ -19,7 +23,9 @@ export type Twins = [
   Twin<typeof Host, typeof HostWeb>,
   Twin<typeof Outlet, typeof OutletWeb>,
   Twin<typeof PageCanvas, typeof PageCanvasWeb>,
-  Twin<typeof Painter, typeof PainterWeb>,
+  Twin<typeof PickPhoto, typeof PickPhotoWeb>,
+  Twin<typeof Skia, typeof SkiaWeb>,
+  Twin<typeof SliderTrack, typeof SliderTrackWeb>,
   Twin<typeof Uris, typeof UrisWeb>,
   Twin<typeof Window, typeof WindowWeb>,
 ];

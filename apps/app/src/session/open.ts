@@ -1,6 +1,6 @@
 import { UserError } from '@puzzle-book/engine/core/errors';
 import { idField } from '@puzzle-book/engine/library/format';
-import { newProject } from '@puzzle-book/engine/library/project';
+import { newProject, photosIn } from '@puzzle-book/engine/library/project';
 import { findTool } from '@puzzle-book/engine/tools/registry';
 import { library } from '../library';
 import { host } from '../platform/host';
@@ -25,5 +25,10 @@ async function find({ id, tool: toolId, draft: draftId }: Routes['Editor']): Pro
 
 /** A project opens with its unsaved changes, if it has any. */
 export async function openSession(route: Routes['Editor']): Promise<Session> {
-  return createSession(...(await Promise.all([find(route), loadPrintShop()])));
+  const session = createSession(...(await Promise.all([find(route), loadPrintShop()])));
+  for (const uri of photosIn(session.project())) {
+    const bytes = await library.readPhoto(uri);
+    if (bytes) session.holdPhoto(uri, bytes);
+  }
+  return session;
 }

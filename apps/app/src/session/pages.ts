@@ -1,6 +1,7 @@
 import { UserError } from '@puzzle-book/engine/core/errors';
 import type { Project } from '@puzzle-book/engine/library/project';
 import type { Page } from '@puzzle-book/engine/page/model';
+import { MISSING_PHOTO, picturesOn } from '@puzzle-book/engine/page/pictures';
 import { pagesOf } from '@puzzle-book/engine/tools/make';
 import { withoutFaultyTexts } from '@puzzle-book/engine/tools/validation';
 import type { Session } from './session';
@@ -16,7 +17,10 @@ const previews = new WeakMap<Project, Preview>();
 function layOut({ tool, shop }: Session, { payload, pageSetup }: Project): Preview {
   try {
     const { pages, answerPages } = pagesOf(tool, withoutFaultyTexts(tool, payload), pageSetup, shop.fonts);
-    return { pages: [...pages, ...answerPages] };
+    const lacksPhoto =
+      tool.photos &&
+      pages.flatMap(picturesOn).some(({ photo }) => !shop.painter.darkroom.has(photo.sourceUri));
+    return lacksPhoto ? { pages: [], refusal: MISSING_PHOTO } : { pages: [...pages, ...answerPages] };
   } catch (error) {
     if (error instanceof UserError) return { pages: [], refusal: error.message };
     throw error;

@@ -17,11 +17,8 @@ async function store(session: Session, base: number): Promise<void> {
   const thumbnail = page ? pageToPng(page, THUMBNAIL_DPI, session.shop.painter) : null;
   const { revision } = await library.saveProject(project, base, thumbnail);
   // The next change starts a new undo step, so that Undo can return to what was saved.
-  session.update({
-    clean: project,
-    base: revision,
-    history: { ...session.store.getState().history, field: undefined },
-  });
+  session.endStep();
+  session.update({ clean: project, base: revision });
   // Not awaited: the screen already says “Saved”, and the next tap must not find the editor busy.
   void session.drafts.flush();
 }

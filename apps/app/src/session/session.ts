@@ -1,7 +1,7 @@
 // One open project: its changes, undo, draft and saving. The editor and its sheets share it.
 import { messageOf } from '@puzzle-book/engine/core/errors';
 import type { DraftKey } from '@puzzle-book/engine/library/drafts';
-import { automaticName, type Project } from '@puzzle-book/engine/library/project';
+import { automaticName, photosIn, type Project } from '@puzzle-book/engine/library/project';
 import type { PageSetup } from '@puzzle-book/engine/page/setup';
 import { withSettings } from '@puzzle-book/engine/tools/make';
 import { toolOf } from '@puzzle-book/engine/tools/registry';
@@ -45,6 +45,12 @@ export interface Session<Payload extends BasePayload = BasePayload> {
   /** `field` makes one undo step of a run of typing. */
   set(settings: Partial<Payload>, field?: string): void;
   setPage(settings: Partial<PageSetup>, field?: string): void;
+  /** Ends a run of changes to one field, such as a drag, so that the next is a new step of Undo. */
+  endStep(): void;
+  /** Keeps a photo at hand until `close`, since Undo may return to it. */
+  holdPhoto(uri: string, bytes: Uint8Array): void;
+  lacksPhoto(): boolean;
+  close(): void;
   undo(): void;
   redo(): void;
   discard(): Promise<void>;
@@ -66,6 +72,8 @@ export function createSession<Payload extends BasePayload>(
   const drafts = createDraftKeeper(draft?.key ?? null, (error) =>
     store.setState({ draftFault: error === undefined ? undefined : messageOf(error) }),
   );
+  const releases: (() => void)[] = [];
+  const { darkroom } = shop.painter;
   const project = () => store.getState().history.present;
 
   function update(state: Partial<SessionState<Payload>>) {
@@ -98,6 +106,10 @@ export function createSession<Payload extends BasePayload>(
     setPayload,
     set: (settings, field) => setPayload(withSettings(tool, project().payload, settings), field),
     setPage: (settings, field) => change({ pageSetup: { ...project().pageSetup, ...settings } }, field),
+    endStep: () => store.setState({ history: { ...store.getState().history, field: undefined } }),
+    holdPhoto: (uri, bytes) => void releases.push(darkroom.hold(uri, bytes)),
+    lacksPhoto: () => !photosIn(project()).every(darkroom.has),
+    close: () => releases.splice(0).forEach((release) => release()),
     undo: () => update({ history: undo(store.getState().history) }),
     redo: () => update({ history: redo(store.getState().history) }),
     discard(): Promise<void> {

@@ -13,6 +13,12 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').rando
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-sharing', () => ({ isAvailableAsync: jest.fn(), shareAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  getMediaLibraryPermissionsAsync: jest.fn(),
+  requestMediaLibraryPermissionsAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
+}));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 jest.mock('@shopify/react-native-skia', () => {
@@ -32,7 +38,9 @@ jest.mock('../platform/faceAssets', () => {
     ['regular', 'bold'].map((weight) => faceModule(family, weight)),
   );
   const FACE_ASSETS = Object.fromEntries(modules.map((name) => [/(\w+)\.ttf/.exec(name)[1], name]));
-  const readFace = async (name) =>
-    new Uint8Array(require('node:fs').readFileSync(require.resolve(FACE_ASSETS[name])));
-  return { FACE_ASSETS, readFace };
+  return { FACE_ASSETS };
+});
+jest.mock('../platform/assets', () => {
+  const readAsset = async (name) => new Uint8Array(require('node:fs').readFileSync(require.resolve(name)));
+  return { readAsset, readSamplePhoto: () => readAsset('../../../../examples/coffee.jpg') };
 });

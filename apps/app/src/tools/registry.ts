@@ -1,10 +1,18 @@
+import { coloringFront } from './coloring/front';
 import { crosswordFront } from './crossword/front';
+import { photoFront } from './photo/front';
 import { sudokuFront } from './sudoku/front';
 import type { ToolFront } from './toolFront';
 import { wordSearchFront } from './wordsearch/front';
 
 // A front is only ever handed sessions of its own tool, which the types cannot say.
-export const FRONTS = [crosswordFront, wordSearchFront, sudokuFront] as unknown as readonly ToolFront[];
+export const FRONTS = [
+  photoFront,
+  crosswordFront,
+  wordSearchFront,
+  sudokuFront,
+  coloringFront,
+] as unknown as readonly ToolFront[];
 
 export function frontOf(toolId: string): ToolFront {
   const front = FRONTS.find(({ tool }) => tool.id === toolId);

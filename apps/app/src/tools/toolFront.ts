@@ -1,3 +1,4 @@
+import type { Page } from '@puzzle-book/engine/page/model';
 import type { BasePayload, Tool } from '@puzzle-book/engine/tools/tool';
 import type { Problem } from '@puzzle-book/engine/tools/validation';
 import type { ReactNode } from 'react';
@@ -9,8 +10,16 @@ export interface PanelProps<Payload extends BasePayload> {
   problems: Problem[];
   /** The problem that last stopped Generate, Save or Export. It is a new object each time. */
   blocking?: Problem;
-  /** Opens the file picker, and shows what it read before adding it. */
+  /** Opens the picker for what the tool takes: a list or a photo. */
   onImport: () => void;
+}
+
+export interface StageProps<Payload extends BasePayload> extends Pick<
+  PanelProps<Payload>,
+  'session' | 'payload'
+> {
+  /** The first page. */
+  page: Page;
 }
 
 export interface Tab<Payload extends BasePayload> {
@@ -18,6 +27,8 @@ export interface Tab<Payload extends BasePayload> {
   /** The payload fields whose problems this tab shows. */
   fields: string[];
   Panel(props: PanelProps<Payload>): ReactNode;
+  /** Takes the place of the page preview. */
+  Stage?(props: StageProps<Payload>): ReactNode;
 }
 
 /** What the app adds to one of the engine's tools. */
@@ -26,6 +37,10 @@ export interface ToolFront<Payload extends BasePayload = BasePayload> {
   blurb: string;
   icon: string;
   colors: { ink: string; wash: string };
+  /** For a tool that starts from a photo. */
+  photoAdvice?: string;
+  /** Its own words for generating, if the result is the same each time. */
+  making?: { action: string; progress: string };
   tabs: Tab<Payload>[];
 }
 

@@ -16,6 +16,6 @@ export const exportCommand = printCommand('export')
     refuseProblems(tool, payload, (problem) =>
       problem.path in flags ? undefined : `${path}, ${problem.path}`,
     );
-    if (!tool.isGenerated(payload)) throw new UserError(`${path}: this project has no puzzle yet.`);
+    if (!tool.isGenerated(payload)) throw new UserError(`${path}: this project has nothing to print yet.`);
     await deliver({ ...project, payload }, flags, parse(path).name);
   });

@@ -11,7 +11,9 @@ import { pageToSvg } from './svg';
 
 export const RESOLUTIONS = [150, 300] as const;
 
-export type Output = { format: 'pdf' | 'svg' } | { format: 'png'; dpi: number; painter: Painter };
+/** A PDF or an SVG needs a painter only for pages with images. */
+export type Output =
+  { format: 'pdf' | 'svg'; painter?: Painter } | { format: 'png'; dpi: number; painter: Painter };
 
 export interface OutputFile {
   name: string;
@@ -24,17 +26,17 @@ const VECTOR_PAGE_BYTES = 30_000;
 const FONT_BYTES = 200_000;
 const PNG_BYTES_PER_PIXEL = 0.25;
 
-function* writePdf(pages: Page[], sink: Sink): Job<void> {
+function* writePdf(pages: Page[], sink: Sink, painter?: Painter): Job<void> {
   // Loaded on first use, since it is a third of the app's code.
   const pdf = yield* wait(import('./pdf'));
-  yield* pdf.writePdf(pages, sink);
+  yield* pdf.writePdf(pages, sink, painter);
 }
 
 function filesOf(pages: Page[], stem: string, output: Output): OutputFile[] {
   if (output.format === 'pdf') {
     const bytesAtMost = FONT_BYTES + pages.length * VECTOR_PAGE_BYTES;
     return pages.length > 0
-      ? [{ name: `${stem}.pdf`, bytesAtMost, write: (sink) => writePdf(pages, sink) }]
+      ? [{ name: `${stem}.pdf`, bytesAtMost, write: (sink) => writePdf(pages, sink, output.painter) }]
       : [];
   }
   const digits = String(pages.length).length;
@@ -48,7 +50,9 @@ function filesOf(pages: Page[], stem: string, output: Output): OutputFile[] {
       yield 0;
       yield* wait(
         sink(
-          output.format === 'png' ? pageToPng(page, output.dpi, output.painter) : strToU8(pageToSvg(page)),
+          output.format === 'png'
+            ? pageToPng(page, output.dpi, output.painter)
+            : strToU8(pageToSvg(page, output.painter)),
         ),
       );
     },

@@ -1,14 +1,19 @@
-// Paints pages through the Skia API that the host hands in: native on a phone, CanvasKit elsewhere.
-import type { SkCanvas, Skia, SkImage, SkTypeface } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage, SkTypeface } from '@shopify/react-native-skia';
+import { POINTS_PER_INCH, PRINT_DPI } from '../core/units';
 import type { Face } from '../page/fonts';
-import { walk, type Page, type PathItem, type TextItem } from '../page/model';
+import { inWholePixels, scaledBy } from '../page/framing';
+import { walk, type ImageItem, type Page, type PathItem, type TextItem } from '../page/model';
+import { createDarkroom, type Darkroom } from './darkroom';
+import { JPEG, lend, paintImage, PNG, type SkiaApi } from './skia';
+import { createStencil } from './stencil';
 import { svgPath } from './svgPath';
 
-export type SkiaApi = typeof Skia;
-
 export interface Painter {
-  /** Paints the page, paper and all, at this many pixels across and down. */
-  paint: (canvas: SkCanvas, page: Page, width: number, height: number) => void;
+  darkroom: Darkroom;
+  /** Paints the page, paper and all, at this many units across and down. A unit is `density` pixels. */
+  paint: (canvas: SkCanvas, page: Page, width: number, height: number, density?: number) => void;
+  /** As a file for a PDF or an SVG to hold: a photo as a JPEG, and a bitmap as a PNG. */
+  encode: (item: ImageItem) => Uint8Array;
   /** Lends `use` a picture of the page, made on the CPU. */
   withImage: <Result>(page: Page, width: number, height: number, use: (image: SkImage) => Result) => Result;
 }
@@ -20,8 +25,12 @@ const SHARP = 0;
 const ROUND = 1;
 const NO_HINTING = 0;
 
+const PRINT_QUALITY = 92;
+
 export function createPainter(skia: SkiaApi): Painter {
   const typefaces = new Map<Face, SkTypeface>();
+  const darkroom = createDarkroom(skia);
+  const stencil = createStencil(skia);
   const pen = skia.Paint();
   pen.setAntiAlias(true);
 
@@ -70,33 +79,46 @@ export function createPainter(skia: SkiaApi): Painter {
     outline.dispose();
   }
 
-  const paint: Painter['paint'] = (canvas, page, width, height) => {
+  function paintImageItem(canvas: SkCanvas, item: ImageItem, resolution: number) {
+    if (item.kind === 'picture') darkroom.draw(canvas, item, resolution);
+    else stencil(canvas, item, resolution);
+  }
+
+  const paint: Painter['paint'] = (canvas, page, width, height, density = 1) => {
     canvas.drawColor(skia.Color('#ffffff'));
     walk(page.draw(), (item, x, y) => {
       canvas.save();
       canvas.scale(width / page.width, height / page.height);
       canvas.translate(x, y);
       if (item.kind === 'text') paintText(canvas, item);
-      else paintPath(canvas, item);
+      else if (item.kind === 'path') paintPath(canvas, item);
+      else paintImageItem(canvas, item, (density * width) / page.width);
       canvas.restore();
     });
   };
 
   return {
+    darkroom,
     paint,
-    withImage(page, width, height, use) {
-      const surface = skia.Surface.Make(width, height);
-      if (!surface) throw new Error('There is not enough memory to draw this page.');
-      let image: SkImage | undefined;
-      try {
-        paint(surface.getCanvas(), page, width, height);
-        surface.flush();
-        image = surface.makeImageSnapshot();
-        return use(image);
-      } finally {
-        image?.dispose();
-        surface.dispose();
-      }
+    withImage: (page, width, height, use) =>
+      lend(
+        paintImage(skia, { width, height }, (canvas) => paint(canvas, page, width, height)),
+        use,
+      ),
+    encode(item) {
+      const resolution = PRINT_DPI / POINTS_PER_INCH;
+      const size = inWholePixels(scaledBy(item, resolution));
+      const image = paintImage(skia, size, (canvas) => {
+        canvas.scale(size.width / item.width, size.height / item.height);
+        paintImageItem(canvas, item, resolution);
+      });
+      return lend(image, () => image.encodeToBytes(item.kind === 'picture' ? JPEG : PNG, PRINT_QUALITY));
     },
   };
+}
+
+/** Only pages with images need a painter for a PDF or an SVG. */
+export function encodeImage(item: ImageItem, painter: Painter | undefined): Uint8Array {
+  if (!painter) throw new Error('A page with an image needs a painter.');
+  return painter.encode(item);
 }

@@ -2,7 +2,8 @@ import { strToU8 } from 'fflate';
 import { PDFDocument } from 'pdfkit';
 import { wait, type Job } from '../core/job';
 import type { Face } from '../page/fonts';
-import type { Page } from '../page/model';
+import type { ImageItem, Page } from '../page/model';
+import { encodeImage, type Painter } from './painter';
 import { pdfContent, type PdfFont } from './pdfContent';
 import { concatenated, type Sink } from './sink';
 
@@ -25,7 +26,26 @@ function embed(document: PDFDocument, face: Face): PdfFont & { reference: unknow
   };
 }
 
-export function* writePdf(pages: readonly Page[], sink: Sink): Job<void> {
+function embedImage(document: PDFDocument, item: ImageItem, painter?: Painter): unknown {
+  if (item.kind === 'picture') {
+    const jpeg = document.openImage(encodeImage(item, painter));
+    jpeg.embed(document);
+    return jpeg.obj;
+  }
+  const { width, height, bits } = item.bitmap;
+  const stencil = document.ref({
+    Type: 'XObject',
+    Subtype: 'Image',
+    Width: width,
+    Height: height,
+    ImageMask: true,
+    Decode: [1, 0],
+  });
+  stencil.end(bits);
+  return stencil;
+}
+
+export function* writePdf(pages: readonly Page[], sink: Sink, painter?: Painter): Job<void> {
   const document = new PDFDocument({ autoFirstPage: false, font: null });
   // No author, dates or program name: the file says nothing of the user, and KDP wants no metadata.
   // pdfkit reads the date as it ends, but writes only the properties that it can enumerate.
@@ -42,9 +62,15 @@ export function* writePdf(pages: readonly Page[], sink: Sink): Job<void> {
     return font;
   }
 
+  function nameOf(image: ImageItem): string {
+    const name = `I${Object.keys(document.page.xobjects).length}`;
+    document.page.xobjects[name] = embedImage(document, image, painter);
+    return name;
+  }
+
   for (const [index, page] of pages.entries()) {
     document.addPage({ size: [page.width, page.height], margin: 0 });
-    document.page.write(strToU8(pdfContent(page.draw(), fontOf)));
+    document.page.write(strToU8(pdfContent(page.draw(), fontOf, nameOf)));
     if (chunks.length >= CHUNKS_PER_WRITE) yield* wait(sink(concatenated(chunks.splice(0))));
     yield (index + 1) / (pages.length + 1);
   }

@@ -1,9 +1,11 @@
 // A page's items as one PDF content stream. pdfkit's own drawing calls take eight times as long.
 import type { Face, Glyph } from '../page/fonts';
 import {
+  BLACK,
   COORDINATES_OF_VERB,
   walk,
   type Color,
+  type ImageItem,
   type Item,
   type PathItem,
   type TextItem,
@@ -41,7 +43,11 @@ function glyphArray({ glyphs, offsets }: TextItem, font: PdfFont): string {
 }
 
 /** For a page whose y axis already points down, as pdfkit's does. */
-export function pdfContent(items: readonly Item[], fontOf: (face: Face) => PdfFont): string {
+export function pdfContent(
+  items: readonly Item[],
+  fontOf: (face: Face) => PdfFont,
+  nameOf: (image: ImageItem) => string,
+): string {
   const out: string[] = [];
   const state = { fill: '', strokeColor: '', strokeStyle: '', font: '' };
 
@@ -77,6 +83,17 @@ export function pdfContent(items: readonly Item[], fontOf: (face: Face) => PdfFo
     out.push(outline, fill ? (stroke ? 'B\n' : 'f\n') : 'S\n');
   }
 
-  walk(items, (item, x, y) => (item.kind === 'text' ? addText(item, x, y) : addPath(item, x, y)));
+  function addImage(item: ImageItem, x: number, y: number) {
+    // A bitmap is a stencil, through which the fill color is painted.
+    if (item.kind === 'bitmap') setFill(BLACK);
+    const place = [item.width, 0, 0, -item.height, x, y + item.height].map(rounded).join(' ');
+    out.push(`q ${place} cm /${nameOf(item)} Do Q\n`);
+  }
+
+  walk(items, (item, x, y) => {
+    if (item.kind === 'text') addText(item, x, y);
+    else if (item.kind === 'path') addPath(item, x, y);
+    else addImage(item, x, y);
+  });
   return out.join('');
 }

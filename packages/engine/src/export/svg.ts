@@ -1,5 +1,7 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
 import { POINTS_PER_INCH } from '../core/units';
-import { walk, type Page, type PathItem, type TextItem } from '../page/model';
+import { walk, type ImageItem, type Page, type PathItem, type TextItem } from '../page/model';
+import { encodeImage, type Painter } from './painter';
 import { svgNumber, svgPath } from './svgPath';
 
 const escaped = (text: string) => text.replace(/[<>&"']/g, (character) => `&#${character.charCodeAt(0)};`);
@@ -11,8 +13,14 @@ function pathElement({ path, fill, stroke }: PathItem, x: number, y: number): st
   return `<path transform="${move}" d="${svgPath(path)}" fill="${fill ?? 'none'}"${pen}/>`;
 }
 
+function imageElement(item: ImageItem, x: number, y: number, painter?: Painter): string {
+  const data = `data:image/${item.kind === 'picture' ? 'jpeg' : 'png'};base64,${toBase64(encodeImage(item, painter))}`;
+  const [left, top, width, height] = [x, y, item.width, item.height].map(svgNumber);
+  return `<image x="${left}" y="${top}" width="${width}" height="${height}" preserveAspectRatio="none" xlink:href="${data}"/>`;
+}
+
 /** Text is drawn as outlines, so that the page looks the same where our fonts are not installed. */
-export function pageToSvg(page: Page): string {
+export function pageToSvg(page: Page, painter?: Painter): string {
   const outlines = new Map<string, string>();
   const elements: string[] = [];
 
@@ -34,7 +42,8 @@ export function pageToSvg(page: Page): string {
   }
 
   walk(page.draw(), (item, x, y) => {
-    elements.push(item.kind === 'text' ? textElement(item, x, y) : pathElement(item, x, y));
+    if (item.kind === 'text') elements.push(textElement(item, x, y));
+    else elements.push(item.kind === 'path' ? pathElement(item, x, y) : imageElement(item, x, y, painter));
   });
   const [width, height] = [page.width, page.height].map(svgNumber);
   const [inchesWide, inchesHigh] = [width, height].map((points) => svgNumber(points / POINTS_PER_INCH));

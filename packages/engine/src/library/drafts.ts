@@ -36,6 +36,7 @@ export function createDrafts(host: Host) {
   const isNewest = async ({ id, revision }: DraftKey) => (await shelf.revisions()).get(id)?.[0] === revision;
 
   return {
+    shelf,
     /** Newest first. One that cannot be read is left for the release that can. */
     async list(): Promise<StoredDraft[]> {
       const drafts: StoredDraft[] = [];

@@ -2,6 +2,8 @@
 import { createDrafts } from './drafts';
 import { createExports, EXPORTED } from './exports';
 import { bestEffort, type Host } from './host';
+import { createPhotos } from './photos';
+import { photosIn } from './project';
 import { createProjects, THUMBNAILS } from './projects';
 import { SCRATCH } from './shelf';
 
@@ -12,6 +14,7 @@ export function createLibrary(host: Host) {
   const projects = createProjects(host);
   const drafts = createDrafts(host);
   const exports = createExports(host);
+  const photos = createPhotos(host);
 
   const alone =
     <Args extends unknown[], Result>(work: (...args: Args) => Promise<Result>) =>
@@ -23,6 +26,19 @@ export function createLibrary(host: Host) {
       if (!owners.has(name)) await files.remove(`${folder}/${name}`);
   }
 
+  /** A record that cannot be read may name any photo, so while there is one, all stay. */
+  async function removeUnusedPhotos() {
+    const paths = await photos.paths();
+    if (paths.length === 0) return;
+    const [{ rows, unreadable }, unsaved] = [await projects.list(), await drafts.list()];
+    if (unreadable.length > 0 || unsaved.length < (await drafts.shelf.revisions()).size) return;
+    const used = new Set([
+      ...rows.flatMap((row) => row.photos),
+      ...unsaved.flatMap(({ project }) => photosIn(project)),
+    ]);
+    for (const path of paths) if (!used.has(path)) await files.remove(path);
+  }
+
   /** Removes what a deleted project, a failure or a kill left behind. */
   async function sweep() {
     const existing = await projects.shelf.revisions();
@@ -31,6 +47,7 @@ export function createLibrary(host: Host) {
     if (orphans.length > 0) await exports.list();
     await removeUnowned(EXPORTED, await exports.shelf.revisions());
     await removeUnowned(THUMBNAILS, existing);
+    await removeUnusedPhotos();
     await files.remove(SCRATCH);
   }
 
@@ -49,6 +66,8 @@ export function createLibrary(host: Host) {
       await bestEffort(discardDraftsOf(id));
       await bestEffort(sweep());
     }),
+    addPhoto: alone(photos.add),
+    readPhoto: alone(photos.read),
     listDrafts: alone(drafts.list),
     keepDraft: alone(drafts.keep),
     discardDraft: alone(drafts.discard),

@@ -1,6 +1,6 @@
 import { object, string } from 'yup';
 import { DEFAULT_PAGE_SETUP, pageSetupSchema, type PageSetup } from '../page/setup';
-import { findTool } from '../tools/registry';
+import { findTool, toolOf } from '../tools/registry';
 import type { BasePayload, Tool } from '../tools/tool';
 import { checked, decodeRecord, idField, timeField, TooNew } from './format';
 
@@ -60,6 +60,8 @@ export function newProject(tool: Tool, id: string, now: string, payload = tool.d
     payload,
   };
 }
+
+export const photosIn = (project: Project): string[] => toolOf(project).photos?.(project.payload) ?? [];
 
 export function checkedProject(record: unknown): Project {
   const project = checked<Project>(projectSchema, record);

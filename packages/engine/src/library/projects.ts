@@ -1,11 +1,13 @@
 import { UserError } from '../core/errors';
 import { shapeFault } from '../tools/validation';
 import { bestEffort, type Host } from './host';
-import { decodeProject, LONGEST_NAME, nameField, shortened, type Project } from './project';
+import { decodeProject, LONGEST_NAME, nameField, photosIn, shortened, type Project } from './project';
 import { listRows, newestFirst, type Listing } from './rows';
 import { createShelf, type Stored } from './shelf';
 
-export type ProjectRow = Pick<Project, 'id' | 'name' | 'tool' | 'updatedAt' | 'thumbnailUri'>;
+export type ProjectRow = Pick<Project, 'id' | 'name' | 'tool' | 'updatedAt' | 'thumbnailUri'> & {
+  photos: string[];
+};
 
 /** Someone else, such as another tab, has saved the project since this copy was opened. */
 export class SaveConflict extends Error {
@@ -49,17 +51,10 @@ export function createProjects(host: Host) {
   return {
     shelf,
     async list(): Promise<Listing<ProjectRow>> {
-      const { rows, unreadable } = await listRows(
-        shelf,
-        keys,
-        ({ id, name, tool, updatedAt, thumbnailUri }) => ({
-          id,
-          name,
-          tool,
-          updatedAt,
-          thumbnailUri,
-        }),
-      );
+      const { rows, unreadable } = await listRows(shelf, keys, (project) => {
+        const { id, name, tool, updatedAt, thumbnailUri } = project;
+        return { id, name, tool, updatedAt, thumbnailUri, photos: photosIn(project) };
+      });
       return { rows: newestFirst(rows, (row) => row.updatedAt), unreadable };
     },
     /** `base` is the revision that the changes were made to, or 0 for a new project. */

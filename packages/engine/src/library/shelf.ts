@@ -6,6 +6,18 @@ import { bestEffort, type Host } from './host';
 
 export const SCRATCH = 'scratch';
 
+/** A new file gets its name only once it is whole. */
+export async function writeWhole({ files, newId }: Host, path: string, bytes: Uint8Array): Promise<void> {
+  const scratch = `${SCRATCH}/${newId()}`;
+  try {
+    await files.append(scratch, bytes);
+    await files.move(scratch, path);
+  } catch (error) {
+    await bestEffort(files.remove(scratch));
+    throw error;
+  }
+}
+
 export interface Stored<Value> {
   value: Value;
   revision: number;
@@ -23,10 +35,11 @@ export interface Shelf<Value> {
 }
 
 export function createShelf<Value extends object>(
-  { files, newId }: Host,
+  host: Host,
   folder: string,
   decode: (bytes: Uint8Array) => Value,
 ): Shelf<Value> {
+  const { files } = host;
   const pathOf = (id: string, revision: number) => `${folder}/${id}.${revision}.json`;
 
   async function revisions() {
@@ -73,14 +86,7 @@ export function createShelf<Value extends object>(
       decode(bytes);
       const older = await revisionsOf(id);
       const revision = Math.max(after, ...older) + 1;
-      const scratch = `${SCRATCH}/${newId()}`;
-      try {
-        await files.append(scratch, bytes);
-        await files.move(scratch, pathOf(id, revision));
-      } catch (error) {
-        await bestEffort(files.remove(scratch));
-        throw error;
-      }
+      await writeWhole(host, pathOf(id, revision), bytes);
       await bestEffort(removeAll(id, older));
       return revision;
     },

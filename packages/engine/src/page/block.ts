@@ -21,7 +21,8 @@ export interface Sheet {
   note: string;
   instructions: string;
   puzzle: Block;
-  answer: Block;
+  /** A picture has none. */
+  answer: Block | null;
 }
 
 export const ANSWER_DENSITIES = [12, 9, 6, 4, 2, 1];

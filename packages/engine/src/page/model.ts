@@ -1,5 +1,7 @@
-// A page is data: paths and text runs, already measured and placed, in points from the top left.
+// A page is data: paths, text runs and pictures, already measured and placed, in points from the top left.
+import type { Bitmap } from '../core/bitmap';
 import type { Face, Glyph } from './fonts';
+import type { FramedPhoto } from './framing';
 
 /** `#rrggbb`. There is no transparency, which printers refuse. */
 export type Color = string;
@@ -46,14 +48,34 @@ export interface TextItem {
   offsets: number[];
 }
 
+/** A stored photo, from the origin of its group. */
+export interface PictureItem extends Size {
+  kind: 'picture';
+  photo: FramedPhoto;
+  /** See `toneMatrix`. */
+  tone: number[] | null;
+  /** From 0 to 100. */
+  sharpen: number;
+}
+
+/** Black where its bits are set, from the origin of its group. The rest shows what lies beneath. */
+export interface BitmapItem extends Size {
+  kind: 'bitmap';
+  bitmap: Bitmap;
+}
+
+export type ImageItem = PictureItem | BitmapItem;
+
 export interface GroupItem {
   kind: 'group';
   x: number;
   y: number;
   items: Item[];
+  /** Marks the group that a page's picture fills. */
+  plate?: Size;
 }
 
-export type Item = PathItem | TextItem | GroupItem;
+export type Item = PathItem | TextItem | ImageItem | GroupItem;
 
 export interface Page extends Size {
   /** Builds the items anew on each call, so that a long document never holds them all. */
@@ -62,10 +84,10 @@ export interface Page extends Size {
 
 export const group = (x: number, y: number, items: Item[]): GroupItem => ({ kind: 'group', x, y, items });
 
-/** Visits each path and text run in painting order, with the origin that its groups give it. */
+/** Visits each item but the groups, in painting order, with the origin that its groups give it. */
 export function walk(
   items: readonly Item[],
-  visit: (item: PathItem | TextItem, x: number, y: number) => void,
+  visit: (item: Exclude<Item, GroupItem>, x: number, y: number) => void,
   x = 0,
   y = 0,
 ): void {

@@ -1,7 +1,7 @@
 import { chunks } from '../core/chunks';
 import { UserError } from '../core/errors';
 import { millimeters } from '../core/units';
-import { ANSWER_DENSITIES, type Part, type Printout, type Sheet } from './block';
+import { ANSWER_DENSITIES, type Block, type Part, type Printout, type Sheet } from './block';
 import { heading, type HeadingText } from './heading';
 import { group, type Item, type Page, type Size } from './model';
 import { MARGIN_MM, PAGE_SIZE_IDS, PAGE_SIZES, paperSize, type PageSetup } from './setup';
@@ -40,6 +40,7 @@ function setSheets(sheets: Sheet[], side: Side, perPage: number, area: Size, sty
     nameLine: isPuzzle && style.nameLine,
   };
   const top = heading(text, area, style);
+  const blockOf = (sheet: Sheet): Block => sheet[side] ?? (() => []);
   const below = (above: Part): Size => ({ width: area.width, height: area.height - above.height });
   const under =
     (above: Part, part: Part): Content =>
@@ -50,7 +51,7 @@ function setSheets(sheets: Sheet[], side: Side, perPage: number, area: Size, sty
 
   if (perPage > 1) {
     const tiles = tile(
-      sheets.map((sheet) => ({ ...sheet, block: sheet[side] })),
+      sheets.map((sheet) => ({ ...sheet, block: blockOf(sheet) })),
       perPage,
       below(top),
       style,
@@ -60,7 +61,8 @@ function setSheets(sheets: Sheet[], side: Side, perPage: number, area: Size, sty
   const continued = dotted(title, eyebrow, style.labels.continued);
   const later = heading({ eyebrow: continued, title: '', instructions: '', nameLine: false }, area, style);
   return (
-    sheets[0][side](below(top), below(later))?.map((part, at) => under(at === 0 ? top : later, part)) ?? null
+    blockOf(sheets[0])(below(top), below(later))?.map((part, at) => under(at === 0 ? top : later, part)) ??
+    null
   );
 }
 
@@ -85,7 +87,14 @@ function tryPaginate(printout: Printout, setup: PageSetup, style: Style): Pagina
   const area = { width: paper.width - 2 * margin, height: paper.height - 2 * margin };
   const placement = setup.includeSolutions ? setup.solutionPlacement : 'none';
   const answersOf = (some: Sheet[], where: typeof placement) =>
-    placement === where ? setAnswers(some, answersPerPage, area, style) : [];
+    placement === where
+      ? setAnswers(
+          some.filter(({ answer }) => answer),
+          answersPerPage,
+          area,
+          style,
+        )
+      : [];
   const pagesOf = (contents: Content[]) =>
     contents.map((content): Page => ({ ...paper, draw: () => [group(margin, margin, content())] }));
 

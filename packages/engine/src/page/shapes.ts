@@ -28,7 +28,7 @@ export function joined(paths: readonly Path[]): Path {
   const whole: Path = { verbs: '', points: [] };
   for (const { verbs, points } of paths) {
     whole.verbs += verbs;
-    whole.points.push(...points);
+    for (const value of points) whole.points.push(value);
   }
   return whole;
 }

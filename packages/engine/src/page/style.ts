@@ -19,6 +19,7 @@ export interface StyleSettings {
 
 export interface Style extends Record<Weight, Face> {
   theme: Theme;
+  fonts: Fonts;
   labels: Labels;
   largePrint: boolean;
   nameLine: boolean;
@@ -32,6 +33,7 @@ export function createStyle(settings: StyleSettings, fonts: Fonts): Style {
   const family = settings.font ?? theme.family;
   return {
     theme,
+    fonts,
     regular: fonts(family, 'regular'),
     bold: fonts(family, 'bold'),
     labels: LABELS[settings.language],

@@ -9,10 +9,12 @@ import { fonts } from '../page/testing/fonts';
 import { printFaults, textOf } from '../page/testing/inspect';
 import { THEME_IDS } from '../page/themes';
 import { makePuzzle, pagesOf, withSettings } from './make';
+import { isPictureTool } from './pictureTool';
 import { TOOLS } from './registry';
 import { problemsOf, shapeFault } from './validation';
 
-describe.each(TOOLS)('$name', (tool) => {
+// Those that start from a photo are in pictureTool.test.ts.
+describe.each(TOOLS.filter((tool) => !isPictureTool(tool)))('$name', (tool) => {
   const example = { ...tool.defaults, ...tool.example };
   const make = (settings) => finish(makePuzzle(tool, { ...example, ...settings }));
   const made = make({ seed: 7 });

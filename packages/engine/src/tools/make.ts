@@ -5,7 +5,7 @@ import type { Fonts } from '../page/fonts';
 import { paginate, type Pagination } from '../page/paginate';
 import type { PageSetup } from '../page/setup';
 import { createStyle } from '../page/style';
-import type { BasePayload, Tool } from './tool';
+import type { BasePayload, Lens, Tool } from './tool';
 import { problemsOf } from './validation';
 
 /** An editor's batch stops after this long, and keeps what it has. */
@@ -27,14 +27,14 @@ export function isUnfinished(tool: Tool, payload: BasePayload): boolean {
 export function* finishPuzzle<Payload extends BasePayload>(
   tool: Tool<Payload>,
   payload: Payload,
-  watcher?: Watcher<Payload>,
+  { watcher, lens }: { watcher?: Watcher<Payload>; lens?: Lens } = {},
 ): Job<Payload> {
   const [problem] = problemsOf(tool, payload);
   if (problem) throw new UserError(problem.message);
   const start = watcher?.now() ?? 0;
   while (isUnfinished(tool, payload)) {
     const { made, wanted } = tool.batch?.(payload) ?? { made: 0, wanted: 1 };
-    payload = yield* step(tool.generate(payload), made, wanted);
+    payload = yield* step(tool.generate(payload, lens), made, wanted);
     const [fault] = tool.verify(payload, 'new');
     if (fault) throw new Error(`The puzzle failed its check, and was not kept. ${fault}`);
     watcher?.onMade(payload);
@@ -46,7 +46,8 @@ export function* finishPuzzle<Payload extends BasePayload>(
 export const makePuzzle = <Payload extends BasePayload>(
   tool: Tool<Payload>,
   payload: Payload,
-): Job<Payload> => finishPuzzle(tool, { ...payload, ...tool.blank });
+  lens?: Lens,
+): Job<Payload> => finishPuzzle(tool, { ...payload, ...tool.blank }, { lens });
 
 export const sameRecipe = <Payload extends BasePayload>(tool: Tool<Payload>, one: Payload, other: Payload) =>
   JSON.stringify(tool.recipe(one)) === JSON.stringify(tool.recipe(other));

@@ -1,9 +1,11 @@
+import { coloringTool } from './coloring/tool';
 import { crosswordTool } from './crossword/tool';
+import { photoTool } from './photo/tool';
 import { sudokuTool } from './sudoku/tool';
 import type { Tool } from './tool';
 import { wordSearchTool } from './wordsearch/tool';
 
-export const TOOLS: readonly Tool[] = [crosswordTool, wordSearchTool, sudokuTool];
+export const TOOLS: readonly Tool[] = [photoTool, crosswordTool, wordSearchTool, sudokuTool, coloringTool];
 
 export const findTool = (id: unknown): Tool | undefined => TOOLS.find((tool) => tool.id === id);
 

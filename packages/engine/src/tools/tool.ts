@@ -1,6 +1,8 @@
 import type { Schema } from 'yup';
 import type { Job } from '../core/job';
 import type { Printout } from '../page/block';
+import type { FramedPhoto } from '../page/framing';
+import type { Page, Size } from '../page/model';
 import type { Style, StyleSettings } from '../page/style';
 
 /** What every payload holds. A tool adds its own settings, and the fields of its finished puzzle. */
@@ -21,8 +23,13 @@ export interface Report<Payload> {
   warnings: Warning<Payload>[];
 }
 
+/** How a tool sees a stored photo: framed, at a size, four bytes a pixel. */
+export interface Lens {
+  pixelsOf: (photo: FramedPhoto, size: Size) => Uint8Array;
+}
+
 /**
- * One kind of puzzle. Undo, saving, pagination, solutions and export are written once, against this.
+ * One kind of puzzle or picture. Undo, saving, pagination, solutions and export are written once, against this.
  * The members are methods so that a registry can hold tools of different payloads.
  */
 export interface Tool<Payload extends BasePayload = BasePayload> {
@@ -41,13 +48,17 @@ export interface Tool<Payload extends BasePayload = BasePayload> {
   isGenerated(payload: Payload): boolean;
   /** For a tool that makes many puzzles. Its `generate` adds the next one, whose seed is its own. */
   batch?(payload: Payload): { made: number; wanted: number };
-  generate(payload: Payload): Job<Payload>;
+  /** The stored photos that a payload names. */
+  photos?(payload: Payload): string[];
+  generate(payload: Payload, lens?: Lens): Job<Payload>;
   /**
    * The puzzle's faults, found without the generator's code. Standards that may rise in a later release,
    * such as the blocked words, apply only to a `new` puzzle, so that a stored one always prints.
    */
   verify(payload: Payload, age: 'new' | 'stored'): string[];
   report(payload: Payload): Report<Payload>;
+  /** What only the laid-out pages can tell. */
+  printWarnings?(pages: Page[]): string[];
   /** Also lays out a payload that is not generated yet, as an empty form of the page. */
   layout(payload: Payload, style: Style): Printout;
 }

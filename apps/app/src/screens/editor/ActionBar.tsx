@@ -1,4 +1,6 @@
 import { mdiAutoFix, mdiExportVariant, mdiPlay, mdiRefresh } from '@mdi/js';
+import { isPictureTool } from '@puzzle-book/engine/tools/pictureTool';
+import type { ToolFront } from '../../tools/toolFront';
 import { Button } from '../../ui/Button';
 import { Column, Row } from '../../ui/layout';
 import { Notice, Progress } from '../../ui/Notice';
@@ -7,6 +9,7 @@ import type { useTask } from '../../ui/useTask';
 
 interface Props {
   task: ReturnType<typeof useTask>;
+  front: ToolFront;
   generated: boolean;
   /** Given while a batch has stopped short. */
   onContinue?: () => void;
@@ -14,7 +17,10 @@ interface Props {
   onExport: () => void;
 }
 
-export function ActionBar({ task, generated, onContinue, onGenerate, onExport }: Props) {
+export function ActionBar({ task, front, generated, onContinue, onGenerate, onExport }: Props) {
+  const { action, progress } = front.making ?? { action: 'Generate', progress: 'Generating…' };
+  // A picture comes out the same each time.
+  const canRedo = !isPictureTool(front.tool);
   return (
     <Column
       style={{
@@ -27,16 +33,18 @@ export function ActionBar({ task, generated, onContinue, onGenerate, onExport }:
       {task.fault ? <Notice kind="error" message={task.fault} onDismiss={task.dismiss} /> : null}
       {/* Quick work ends before its first report of progress, so the buttons do not flicker. */}
       {task.done ? (
-        <Progress label="Generating…" done={task.done} onCancel={task.cancel} />
+        <Progress label={progress} done={task.done} onCancel={task.cancel} />
       ) : (
         <Row gap={12}>
-          <Button
-            kind={generated ? 'plain' : 'main'}
-            icon={onContinue ? mdiPlay : generated ? mdiRefresh : mdiAutoFix}
-            label={onContinue ? 'Continue' : generated ? 'Regenerate' : 'Generate'}
-            onPress={onContinue ?? onGenerate}
-            style={{ flex: 1 }}
-          />
+          {!generated || canRedo ? (
+            <Button
+              kind={generated ? 'plain' : 'main'}
+              icon={onContinue ? mdiPlay : generated ? mdiRefresh : mdiAutoFix}
+              label={onContinue ? 'Continue' : generated ? 'Regenerate' : action}
+              onPress={onContinue ?? onGenerate}
+              style={{ flex: 1 }}
+            />
+          ) : null}
           {generated ? (
             <Button
               kind="main"

@@ -1,4 +1,6 @@
 import { mdiFileCogOutline, mdiRedo, mdiUndo } from '@mdi/js';
+import { photosIn } from '@puzzle-book/engine/library/project';
+import { isPictureTool } from '@puzzle-book/engine/tools/pictureTool';
 import { isUnfinished } from '@puzzle-book/engine/tools/make';
 import { problemsOf, type Problem } from '@puzzle-book/engine/tools/validation';
 import { isWordTool } from '@puzzle-book/engine/tools/wordTool';
@@ -7,7 +9,10 @@ import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { useShortcuts } from '../../platform/window';
+import { previewOf } from '../../session/pages';
 import { isDirty } from '../../session/session';
+import { PhotoNotices, PhotoPrompt } from '../../tools/pictures/PhotoPrompt';
+import { usePhotoPicker } from '../../tools/pictures/usePhotoPicker';
 import { frontOf } from '../../tools/registry';
 import { addList } from '../../tools/shared/entries';
 import { Button, IconButton } from '../../ui/Button';
@@ -59,6 +64,13 @@ export function Editor(props: EditorProps) {
     setBlocking({ ...problem });
   });
   const listImport = useListImport(isWordTool(tool) ? (list) => addList(session, list) : null);
+  const photoPicker = usePhotoPicker(session);
+  const needsPhoto = isPictureTool(tool) && photosIn(project).length === 0;
+  const [pickAsked, setPickAsked] = useState(false);
+  const pickPhoto = () => {
+    setPickAsked(true);
+    photoPicker.pick();
+  };
   const generated = tool.isGenerated(payload);
   const report = useMemo(() => (generated ? tool.report(payload) : undefined), [tool, payload, generated]);
   const saved = state.base > 0 && !isDirty(state);
@@ -66,6 +78,8 @@ export function Editor(props: EditorProps) {
 
   useShortcuts(useIsFocused() ? { save: actions.save, undo: session.undo, redo: session.redo } : null);
   useEffect(() => navigation.setParams({ id: project.id }), [navigation, project.id]);
+  // On an iPhone, a drag across a picture would otherwise swipe the editor away.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !tab.Stage }), [navigation, tab]);
   // Whatever was refused, the user is now acting on it.
   const dismissFault = useEffectEvent(
     () => problems.every(({ unfinished }) => unfinished) && actions.task.dismiss(),
@@ -86,6 +100,8 @@ export function Editor(props: EditorProps) {
       session={session}
       project={growing ?? project}
       summary={(making ? tool.report(making) : report)?.summary}
+      promise={front.making ? `${front.making.action} draws the lines` : 'Generate fills in the puzzle'}
+      Stage={tab.Stage}
       showsLastPage={growing !== undefined}
       onPageSetup={openPageSetup}
     />
@@ -109,6 +125,11 @@ export function Editor(props: EditorProps) {
         {state.draftFault ? (
           <Notice kind="error" message={`Your changes are only in memory. ${state.draftFault}`} />
         ) : null}
+        <PhotoNotices
+          picker={photoPicker}
+          missing={session.lacksPhoto()}
+          wanted={pickAsked || session.lacksPhoto()}
+        />
         {(making ? [] : (report?.warnings ?? [])).map(({ message, remedies }) => (
           <Notice key={message} message={message}>
             {remedies.map(({ label, change }) => (
@@ -121,11 +142,15 @@ export function Editor(props: EditorProps) {
           payload={payload}
           problems={problems}
           blocking={blocking}
-          onImport={listImport.pick}
+          onImport={isPictureTool(tool) ? pickPhoto : listImport.pick}
         />
+        {tool.printWarnings?.(previewOf(session, project).pages).map((message) => (
+          <Notice key="print" message={`${message}.`} />
+        ))}
       </Scroller>
       <ActionBar
         task={actions.task}
+        front={front}
         generated={generated}
         onContinue={generated && isUnfinished(tool, payload) ? actions.carryOn : undefined}
         onGenerate={() => actions.generate()}
@@ -157,7 +182,9 @@ export function Editor(props: EditorProps) {
           <Button kind="link" label="Save" onPress={actions.save} style={{ minWidth: 56 }} />
         )}
       </Header>
-      {wide ? (
+      {needsPhoto ? (
+        <PhotoPrompt picker={photoPicker} advice={front.photoAdvice} />
+      ) : wide ? (
         <Row grow gap={0} style={{ alignItems: 'stretch', borderTopWidth: 1, borderColor: palette.hairline }}>
           {settings}
           {preview}

@@ -23,7 +23,10 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
   useEffect(() => {
     if (!session) return;
     openSessions.set(route.key, session);
-    return () => void openSessions.delete(route.key);
+    return () => {
+      openSessions.delete(route.key);
+      session.close();
+    };
   }, [session, route.key]);
 
   return (

@@ -1,30 +1,24 @@
 import { mdiChevronLeft, mdiChevronRight } from '@mdi/js';
 import type { Project } from '@puzzle-book/engine/library/project';
-import type { Page, Size } from '@puzzle-book/engine/page/model';
+import type { Page } from '@puzzle-book/engine/page/model';
+import { MISSING_PHOTO } from '@puzzle-book/engine/page/pictures';
+import type { BasePayload } from '@puzzle-book/engine/tools/tool';
 import { useState } from 'react';
-import { Modal, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Modal, ScrollView, useWindowDimensions } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { PageCanvas } from '../../platform/PageCanvas';
 import { previewOf } from '../../session/pages';
 import type { Session } from '../../session/session';
+import type { Tab } from '../../tools/toolFront';
 import { Button, IconButton, Touch } from '../../ui/Button';
+import { Desk, Paper } from '../../ui/Desk';
 import { ANY_ORIENTATION } from '../../ui/Dialog';
 import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Header, Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { PAGE_SHADOW, TOUCH, usePalette } from '../../ui/theme';
+import { TOUCH, usePalette } from '../../ui/theme';
 
 const ZOOMED_WIDTH = { least: 640, most: 1100 };
-
-function Paper({ session, page, width }: { session: Session; page: Page; width: number }) {
-  const size = { width: Math.floor(width), height: Math.floor((width * page.height) / page.width) };
-  return (
-    <View style={[size, { backgroundColor: '#FFFFFF', boxShadow: PAGE_SHADOW }]}>
-      <PageCanvas page={page} painter={session.shop.painter} {...size} />
-    </View>
-  );
-}
 
 function Zoomed({
   session,
@@ -48,7 +42,7 @@ function Zoomed({
               horizontal
               contentContainerStyle={{ flexGrow: 1, justifyContent: 'center', padding: 16 }}
             >
-              <Paper session={session} page={page} width={width} />
+              <Paper page={page} painter={session.shop.painter} room={{ width, height: Infinity }} />
             </ScrollView>
           </ScrollView>
         </Screen>
@@ -62,21 +56,25 @@ interface Props {
   project: Project;
   /** Absent until the puzzle is generated. */
   summary?: string;
+  /** Shown until then. */
+  promise: string;
+  Stage?: Tab<BasePayload>['Stage'];
   /** Follows a batch as it grows. */
   showsLastPage: boolean;
   onPageSetup: () => void;
 }
 
-export function Preview({ session, project, summary, showsLastPage, onPageSetup }: Props) {
+export function Preview({ session, project, summary, promise, Stage, showsLastPage, onPageSetup }: Props) {
   const { pages, refusal } = previewOf(session, project);
   const [wanted, setWanted] = useState(0);
-  const [room, setRoom] = useState<Size>();
   const [zoomed, setZoomed] = useState(false);
   const index = Math.min(showsLastPage ? Infinity : wanted, pages.length - 1);
   const page = pages[index];
   const place = `Page ${index + 1} of ${pages.length}`;
   const desk = { backgroundColor: usePalette().desk, paddingHorizontal: 12 };
 
+  // The editor's own notice offers to pick the photo again.
+  if (refusal === MISSING_PHOTO) return <Column grow style={desk} />;
   if (refusal) {
     return (
       <Column grow style={[desk, { justifyContent: 'center' }]}>
@@ -86,27 +84,22 @@ export function Preview({ session, project, summary, showsLastPage, onPageSetup 
       </Column>
     );
   }
+  if (Stage && !session.lacksPhoto()) {
+    return (
+      <Column grow gap={0} style={[desk, { paddingVertical: 12 }]}>
+        <Stage session={session} payload={project.payload} page={page} />
+      </Column>
+    );
+  }
   return (
     <Column grow gap={0} style={[desk, { paddingTop: 12 }]}>
-      <View
-        testID="desk"
-        style={{ flex: 1, alignItems: 'center', justifyContent: 'center' }}
-        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
-      >
-        {room && room.height > TOUCH && room.width > TOUCH ? (
-          <Touch
-            label={`Zoom in on ${place.toLowerCase()}`}
-            onPress={() => setZoomed(true)}
-            style={{ position: 'absolute' }}
-          >
-            <Paper
-              session={session}
-              page={page}
-              width={Math.min(room.width, (room.height * page.width) / page.height)}
-            />
+      <Desk>
+        {(room) => (
+          <Touch label={`Zoom in on ${place.toLowerCase()}`} onPress={() => setZoomed(true)}>
+            <Paper page={page} painter={session.shop.painter} room={room} />
           </Touch>
-        ) : null}
-      </View>
+        )}
+      </Desk>
       <Row gap={0} style={{ justifyContent: 'center', minHeight: TOUCH }}>
         {pages.length > 1 ? (
           <IconButton
@@ -117,7 +110,7 @@ export function Preview({ session, project, summary, showsLastPage, onPageSetup 
           />
         ) : null}
         <Text role="status" size="small" tone="secondary" style={{ textAlign: 'center' }}>
-          {summary ? `${place} · ${summary}` : 'Generate fills in the puzzle'}
+          {summary ? `${place} · ${summary}` : promise}
         </Text>
         {pages.length > 1 ? (
           <IconButton

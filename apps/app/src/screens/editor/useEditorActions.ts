@@ -1,4 +1,5 @@
 import { UserError } from '@puzzle-book/engine/core/errors';
+import { MISSING_PHOTO } from '@puzzle-book/engine/page/pictures';
 import type { BasePayload } from '@puzzle-book/engine/tools/tool';
 import { problemsOf, type Problem } from '@puzzle-book/engine/tools/validation';
 import { usePreventRemove } from '@react-navigation/native';
@@ -86,8 +87,9 @@ export function useEditorActions(
         prepare(() => true);
         if (!tool.isGenerated(session.project().payload)) await generate(run);
         // A refusal is already on show in place of the page.
-        if (previewOf(session, session.project()).refusal)
-          throw new UserError('The puzzle does not fit the page yet.');
+        const { refusal } = previewOf(session, session.project());
+        if (refusal)
+          throw new UserError(refusal === MISSING_PHOTO ? refusal : 'This does not fit the page yet.');
         navigation.navigate('Export', { editor: route.key });
       }),
   };

@@ -37,7 +37,12 @@ export function useGeneration(session: Session) {
     }
     try {
       const start = from === 'afresh' ? { ...before, ...tool.blank, seed } : before;
-      await run(finishPuzzle(tool, start, { now: scheduler.now, onMade }));
+      await run(
+        finishPuzzle(tool, start, {
+          watcher: { now: scheduler.now, onMade },
+          lens: session.shop.painter.darkroom,
+        }),
+      );
     } finally {
       // A batch that is cancelled keeps its finished puzzles.
       if (latest) keep(before, latest);

@@ -25,7 +25,7 @@ export function exportProject(
   const { fonts, painter } = session.shop;
   const stem = fileStem(name);
   const pages = pagesOf(session.tool, payload, pageSetup, fonts);
-  const each = outputFiles(pages, stem, format === 'png' ? { format, dpi, painter } : { format });
+  const each = outputFiles(pages, stem, { format, dpi, painter });
   const files = format === 'png' && each.length > 1 ? [zipped(each, stem)] : each;
   const [main, answers] = files.map((file, at) => ({
     ...file,

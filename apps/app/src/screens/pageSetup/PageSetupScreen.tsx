@@ -6,6 +6,7 @@ import {
   pageSetupSchema,
   SOLUTION_PLACEMENTS,
 } from '@puzzle-book/engine/page/setup';
+import { isPictureTool } from '@puzzle-book/engine/tools/pictureTool';
 import { shapeFault } from '@puzzle-book/engine/tools/validation';
 import { useState } from 'react';
 import { useStore } from 'zustand';
@@ -22,6 +23,7 @@ const PLACEMENT_NAMES = { end: 'At the end', afterEach: 'After each page', separ
 
 function PageSetup({ session, onClose }: SheetProps) {
   const project = useStore(session.store, (state) => state.history.present);
+  const hasSolutions = !isPictureTool(session.tool);
   const setup = project.pageSetup;
   const { refusal } = previewOf(session, project);
   const [marginFault, setMarginFault] = useState<string>();
@@ -58,12 +60,14 @@ function PageSetup({ session, onClose }: SheetProps) {
         onFault={setMarginFault}
         onChange={(marginMm) => session.setPage({ marginMm }, 'marginMm')}
       />
-      <Toggle
-        label="Include solutions"
-        value={setup.includeSolutions}
-        onChange={(includeSolutions) => session.setPage({ includeSolutions })}
-      />
-      {setup.includeSolutions ? (
+      {hasSolutions ? (
+        <Toggle
+          label="Include solutions"
+          value={setup.includeSolutions}
+          onChange={(includeSolutions) => session.setPage({ includeSolutions })}
+        />
+      ) : null}
+      {hasSolutions && setup.includeSolutions ? (
         <Choice
           label="Solutions go"
           options={SOLUTION_PLACEMENTS}

@@ -1,12 +1,8 @@
-import { newProject } from '@puzzle-book/engine/library/project';
 import { TOOLS } from '@puzzle-book/engine/tools/registry';
 import type { Problem } from '@puzzle-book/engine/tools/validation';
 import { carriedOver, isWordTool, type WordTool } from '@puzzle-book/engine/tools/wordTool';
-import { useNavigation } from '@react-navigation/native';
-import { library } from '../../library';
-import { host } from '../../platform/host';
-import type { ScreenProps } from '../../routes';
 import type { Session } from '../../session/session';
+import { useStartFrom } from '../../session/startFrom';
 import { Button } from '../../ui/Button';
 import { Fault, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -26,19 +22,15 @@ interface Props {
 
 /** The count of a list, and what can be done with all of it. */
 export function ListFooter({ session, problems, field, help, onImport }: Props) {
-  const navigation = useNavigation<ScreenProps<'Editor'>['navigation']>();
+  const startFrom = useStartFrom(session);
   const task = useTask();
   const { length } = wordPuzzleOf(session).entries;
   const others = TOOLS.filter(isWordTool).filter((tool) => tool !== session.tool);
 
-  // The new project opens above this one, so Back returns here with nothing lost.
   async function carryTo(to: WordTool) {
     addTyped(session);
     const { tool, payload } = wordPuzzleOf(session);
-    const started = newProject(to, host.newId(), host.now(), carriedOver(tool, payload, to));
-    const project = { ...started, pageSetup: session.project().pageSetup };
-    await library.keepDraft({ project, base: 0, typed: '' }, null);
-    navigation.push('Editor', { id: project.id, tool: to.id });
+    await startFrom(to, carriedOver(tool, payload, to));
   }
 
   return (

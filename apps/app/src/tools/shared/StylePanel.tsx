@@ -5,6 +5,27 @@ import { Choice, Toggle } from '../../ui/Choice';
 import { Field } from '../../ui/Field';
 import { faultOf, setterOf, type PanelProps, type Tab } from '../toolFront';
 
+export function Lettering({ session, payload }: Pick<PanelProps<BasePayload>, 'session' | 'payload'>) {
+  return (
+    <>
+      <Choice
+        label="Theme"
+        options={THEME_IDS}
+        nameOf={(id) => THEMES[id].name}
+        value={payload.theme}
+        onChange={(theme) => session.set({ theme })}
+      />
+      <Choice
+        label="Font"
+        options={[null, ...FAMILY_IDS]}
+        nameOf={(id) => (id ? FAMILIES[id].name : 'Match the theme')}
+        value={payload.font}
+        onChange={(font) => session.set({ font })}
+      />
+    </>
+  );
+}
+
 function StylePanel<Payload extends BasePayload>({ session, payload, problems }: PanelProps<Payload>) {
   const set = setterOf(session);
   return (
@@ -16,20 +37,7 @@ function StylePanel<Payload extends BasePayload>({ session, payload, problems }:
         fault={faultOf(problems, 'title')}
         onChangeText={(title) => set({ title }, 'title')}
       />
-      <Choice
-        label="Theme"
-        options={THEME_IDS}
-        nameOf={(id) => THEMES[id].name}
-        value={payload.theme}
-        onChange={(theme) => set({ theme })}
-      />
-      <Choice
-        label="Font"
-        options={[null, ...FAMILY_IDS]}
-        nameOf={(id) => (id ? FAMILIES[id].name : 'Match the theme')}
-        value={payload.font}
-        onChange={(font) => set({ font })}
-      />
+      <Lettering session={session} payload={payload} />
       <Toggle
         label="Large print"
         hint="Letters of 16 pt or more"

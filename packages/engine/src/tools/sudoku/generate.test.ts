@@ -61,15 +61,15 @@ test('at 20 s a batch keeps what it has and says so, and continuing ends as an u
     now: () => clock,
     onMade: ({ puzzles }) => counts.push(puzzles.length) && (clock += 4500),
   };
-  const first = finish(finishPuzzle(tool, settings, watcher));
+  const first = finish(finishPuzzle(tool, settings, { watcher }));
   expect(counts).toEqual([1, 2, 3, 4, 5]);
   expect(tool.report(first)).toMatchObject({
     summary: '5 of 12 puzzles',
     warnings: [{ message: expect.stringContaining('5 of 12') }],
   });
-  const second = finish(finishPuzzle(tool, JSON.parse(JSON.stringify(first)), watcher));
+  const second = finish(finishPuzzle(tool, JSON.parse(JSON.stringify(first)), { watcher }));
   expect(second.puzzles).toHaveLength(10);
-  expect(finish(finishPuzzle(tool, second, watcher))).toEqual(make(settings));
+  expect(finish(finishPuzzle(tool, second, { watcher }))).toEqual(make(settings));
 });
 
 test('the layout settings keep the puzzles, and the level and count clear them', () => {

@@ -1,0 +1,37 @@
+import { wait } from '../../core/job';
+import { PRINT_DPI } from '../../core/units';
+import { framedSize, inWholePixels } from '../../page/framing';
+import { dpiOf, picturesOn } from '../../page/pictures';
+import { photosOf, UNFRAMED, type PictureTool } from '../pictureTool';
+import { layoutPhoto } from './layout';
+import { DEFAULTS, schema, type PhotoPayload } from './settings';
+
+/** Its edits are settings, laid over the source each time that it is drawn, so there is nothing to generate. */
+export const photoTool: PictureTool<PhotoPayload> = {
+  id: 'photo',
+  name: 'Photo Editor',
+  defaults: DEFAULTS,
+  example: {},
+  blank: {},
+  schema,
+  recipe: () => null,
+  photos: photosOf,
+  placedOnPhoto: UNFRAMED,
+  isGenerated: ({ sourceUri }) => sourceUri !== null,
+  generate: wait,
+  verify: () => [],
+  report(payload) {
+    const { width, height } = inWholePixels(framedSize(payload));
+    return { summary: `${width}×${height} pixels`, warnings: [] };
+  },
+  printWarnings: (pages) =>
+    pages
+      .flatMap(picturesOn)
+      .map((picture) => Math.round(dpiOf(picture)))
+      .filter((dpi) => dpi < PRINT_DPI)
+      .map(
+        (dpi) =>
+          `This photo prints at ${dpi} dpi, and may look soft under ${PRINT_DPI}. Crop less, or use a smaller page or a larger photo`,
+      ),
+  layout: layoutPhoto,
+};
