@@ -67,6 +67,7 @@ function setSheets(sheets: Sheet[], side: Side, perPage: number, area: Size, sty
 }
 
 function setAnswers(sheets: Sheet[], most: number, area: Size, style: Style): Content[] | null {
+  if (sheets.length === 0) return [];
   // A few answers need not be as small as a full page of them.
   const densities = ANSWER_DENSITIES.filter(
     (perPage, at) => perPage <= most && (ANSWER_DENSITIES[at + 1] ?? 0) < sheets.length,

@@ -9,7 +9,6 @@ import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { useShortcuts } from '../../platform/window';
-import { previewOf } from '../../session/pages';
 import { isDirty } from '../../session/session';
 import { PhotoNotices, PhotoPrompt } from '../../tools/pictures/PhotoPrompt';
 import { usePhotoPicker } from '../../tools/pictures/usePhotoPicker';
@@ -21,6 +20,7 @@ import { Notice } from '../../ui/Notice';
 import { Header, Scroller, type ScrollerHandle } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useIsWide, usePalette } from '../../ui/theme';
+import { PrintWarnings } from '../PrintWarnings';
 import { ActionBar } from './ActionBar';
 import { useListImport } from './ListImport';
 import { Preview } from './Preview';
@@ -137,6 +137,7 @@ export function Editor(props: EditorProps) {
             ))}
           </Notice>
         ))}
+        <PrintWarnings session={session} />
         <tab.Panel
           session={session}
           payload={payload}
@@ -144,9 +145,6 @@ export function Editor(props: EditorProps) {
           blocking={blocking}
           onImport={isPictureTool(tool) ? pickPhoto : listImport.pick}
         />
-        {tool.printWarnings?.(previewOf(session, project).pages).map((message) => (
-          <Notice key="print" message={`${message}.`} />
-        ))}
       </Scroller>
       <ActionBar
         task={actions.task}

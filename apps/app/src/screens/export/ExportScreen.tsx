@@ -18,6 +18,7 @@ import { Notice, Progress } from '../../ui/Notice';
 import { Sheet } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useTask, type RunJob } from '../../ui/useTask';
+import { PrintWarnings } from '../PrintWarnings';
 import { sheetScreen, type SheetProps } from '../sheetScreen';
 import { ExportList } from './ExportList';
 import { exportProject, filesOf, lendExport, type ExportChoices } from './exportProject';
@@ -110,6 +111,7 @@ function Export({ session, onClose }: SheetProps) {
 
   return (
     <Sheet title="Export" onClose={onClose} footer={footer}>
+      <PrintWarnings session={session} />
       <Choice
         label="Format"
         hint={`${count} ${count === 1 ? 'page' : 'pages'} of ${PAGE_SIZES[project.pageSetup.size].name}${packing}`}

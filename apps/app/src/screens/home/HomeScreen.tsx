@@ -2,7 +2,7 @@ import { mdiClose, mdiMagnify, mdiPlus } from '@mdi/js';
 import type { ProjectRow } from '@puzzle-book/engine/library/projects';
 import { withoutAccents } from '@puzzle-book/engine/words/spelling';
 import { useState } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, ScrollView } from 'react-native';
 import type { Routes, ScreenProps } from '../../routes';
 import { FRONTS } from '../../tools/registry';
 import { Button, CENTERED_ROW, IconButton, Touch } from '../../ui/Button';
@@ -61,11 +61,13 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         />
       ) : null}
       {rows.length > 0 ? (
-        <ChipRow role="radiogroup" aria-label="Show">
-          {FILTERS.map(({ id, name }) => (
-            <Chip key={id} role="radio" label={name} chosen={id === filter} onPress={() => setFilter(id)} />
-          ))}
-        </ChipRow>
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} style={{ marginHorizontal: -16 }}>
+          <ChipRow role="radiogroup" aria-label="Show" wrap={false} style={{ paddingHorizontal: 16 }}>
+            {FILTERS.map(({ id, name }) => (
+              <Chip key={id} role="radio" label={name} chosen={id === filter} onPress={() => setFilter(id)} />
+            ))}
+          </ChipRow>
+        </ScrollView>
       ) : null}
       {fault ? (
         <Notice kind="error" message={`Your projects could not be read. ${fault}`}>

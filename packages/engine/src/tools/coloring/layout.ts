@@ -15,7 +15,7 @@ import { inkOf } from './touchUp';
 const POINTS_A_PIXEL = 0.75;
 const WHITE = '#ffffff';
 /** How dark the blacks of the shading guide are. */
-const GUIDE_DEPTH = 0.35;
+const GUIDE_DEPTH = 0.3;
 const GUIDE = toneMatrix(() => ({ mix: LUMA.map((share) => share * GUIDE_DEPTH), lift: 1 - GUIDE_DEPTH }));
 /** A smaller bitmap is enlarged before it is dilated, so that every line width differs from the next. */
 const LEAST_BITMAP_SIDE = 1500;

@@ -38,8 +38,11 @@ export function enhancement(payload: PicturePayload, lens: Lens): Partial<Adjust
   const contrast = Math.round(
     Math.max(0, Math.min(ENHANCED.mostContrast, 100 * Math.log2(ENHANCED.range / (light - dark)))),
   );
-  const pivot = (1 - CENTERING) * ((dark + light) / 2) + CENTERING * middle;
-  const brightness = Math.round((100 * (0.5 - pivot) * 2 ** (contrast / 100)) / MOST_LIFT);
+  const stretched = (gray: number) => 0.5 + (gray - 0.5) * 2 ** (contrast / 100);
+  const wanted = 0.5 - stretched((1 - CENTERING) * ((dark + light) / 2) + CENTERING * middle);
+  // Never so far that highlights burn out or shadows block up.
+  const lift = Math.max(Math.min(0, -stretched(dark)), Math.min(wanted, Math.max(0, 1 - stretched(light))));
+  const brightness = Math.round((100 * lift) / MOST_LIFT);
   const { saturation, sharpen } = ENHANCED;
   return { contrast, brightness: Math.max(-100, Math.min(100, brightness)), saturation, sharpen };
 }

@@ -31,7 +31,7 @@ export const photoTool: PictureTool<PhotoPayload> = {
       .filter((dpi) => dpi < PRINT_DPI)
       .map(
         (dpi) =>
-          `This photo prints at ${dpi} dpi, and may look soft under ${PRINT_DPI}. Crop less, or use a smaller page or a larger photo`,
+          `This photo prints at ${dpi} dpi. Under ${PRINT_DPI} it may look soft: crop less, or use a smaller page`,
       ),
   layout: layoutPhoto,
 };
