@@ -2,7 +2,6 @@
 import { UserError } from '@puzzle-book/engine/core/errors';
 import { MISSING_PHOTO } from '@puzzle-book/engine/page/pictures';
 import { createPainter, type Painter } from '@puzzle-book/engine/export/painter';
-import { checkPhotoFile } from '@puzzle-book/engine/export/photoFile';
 import type { SkiaApi } from '@puzzle-book/engine/export/skia';
 
 export const loadSkia = async (): Promise<SkiaApi> => (await import('./skia')).loadSkia();
@@ -15,9 +14,7 @@ export async function painterFor(photos: readonly string[]): Promise<Painter> {
   for (const uri of photos.filter((each) => !painter.darkroom.has(each))) {
     const header = /^data:image\/\w+;base64,/.exec(uri);
     if (!header) throw new UserError(`${MISSING_PHOTO}: the project file does not hold its photo.`);
-    const bytes = Buffer.from(uri.slice(header[0].length), 'base64');
-    checkPhotoFile(bytes);
-    painter.darkroom.hold(uri, bytes);
+    painter.darkroom.hold(uri, Buffer.from(uri.slice(header[0].length), 'base64'));
   }
   return painter;
 }

@@ -28,7 +28,12 @@ export async function openSession(route: Routes['Editor']): Promise<Session> {
   const session = createSession(...(await Promise.all([find(route), loadPrintShop()])));
   for (const uri of photosIn(session.project())) {
     const bytes = await library.readPhoto(uri);
-    if (bytes) session.holdPhoto(uri, bytes);
+    try {
+      if (bytes) session.holdPhoto(uri, bytes);
+    } catch (error) {
+      // A damaged photo is as good as a missing one, and the editor asks for it again.
+      if (!(error instanceof UserError)) throw error;
+    }
   }
   return session;
 }

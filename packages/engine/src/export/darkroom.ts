@@ -1,24 +1,16 @@
 // Photos as pixels. Their files are small and stay in memory. Only the photo last used is kept decoded.
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 import { UserError } from '../core/errors';
-import {
-  framedSize,
-  framingMatrix,
-  inTurn,
-  inWholePixels,
-  scaledBy,
-  scaling,
-  type FramedPhoto,
-} from '../page/framing';
+import { inWholePixels, scaledBy, UNFRAMED, type FramedPhoto } from '../page/framing';
 import type { PictureItem, Size } from '../page/model';
 import { MISSING_PHOTO } from '../page/pictures';
+import { checkPhotoFile } from './photoFile';
 import { sharpened } from './sharpen';
 import {
   drawStretched,
+  framedImage,
   lend,
   openImage,
-  paintImage,
-  resized,
   RGBA_8888,
   sizeOf,
   UNPREMULTIPLIED,
@@ -26,7 +18,7 @@ import {
 } from './skia';
 
 export interface Darkroom {
-  /** Makes a photo's file known until the function returned is called. One that cannot be read is not. */
+  /** Makes a photo's file known until the function returned is called. Throws if the file is not whole. */
   hold: (uri: string, bytes: Uint8Array) => () => void;
   has: (uri: string) => boolean;
   /** Four bytes a pixel. */
@@ -35,67 +27,62 @@ export interface Darkroom {
   draw: (canvas: SkCanvas, item: PictureItem, resolution: number) => void;
 }
 
+/** A photo framed at one size. The sliders only tone these two and fade between them, which is quick. */
+interface Print {
+  key: string;
+  plain: SkImage;
+  sharp?: SkImage;
+}
+
 /** Larger prints are exports, and are not asked for again. */
 const LARGEST_PRINT_KEPT = 3e6;
 
 export function createDarkroom(skia: SkiaApi): Darkroom {
   const files = new Map<string, { bytes: Uint8Array; holders: number }>();
-  /** The photo whole, then at half its size, and so on, as far as has been needed. */
-  let decoded: { uri: string; halvings: SkImage[] } | undefined;
-  /** While a slider moves only the tone changes, and that is laid over this. */
-  let lastPrint: { key: string; image: SkImage } | undefined;
+  let decoded: { uri: string; image: SkImage } | undefined;
+  let print: Print | undefined;
 
-  function forget() {
-    for (const image of [...(decoded?.halvings ?? []), lastPrint?.image]) image?.dispose();
-    decoded = lastPrint = undefined;
+  function dropPrint() {
+    print?.plain.dispose();
+    print?.sharp?.dispose();
+    print = undefined;
   }
 
-  function sourceAt(uri: string, scale: number): SkImage {
-    if (decoded?.uri !== uri) {
-      const file = files.get(uri);
-      const encoded = file && openImage(skia, file.bytes);
-      if (!encoded) throw new UserError(MISSING_PHOTO);
-      forget();
-      decoded = { uri, halvings: [lend(encoded, () => resized(skia, encoded, sizeOf(encoded)))] };
-    }
-    const { halvings } = decoded;
-    let level = 0;
-    for (; scale * 2 ** level <= 0.5; level++) {
-      halvings[level + 1] ??= resized(
-        skia,
-        halvings[level],
-        inWholePixels(scaledBy(sizeOf(halvings[level]), 0.5)),
-      );
-    }
-    return halvings[level];
+  function dropDecoded() {
+    dropPrint();
+    decoded?.image.dispose();
+    decoded = undefined;
   }
 
   function framed(photo: FramedPhoto, size: Size): SkImage {
-    const source = sourceAt(photo.sourceUri, size.width / framedSize(photo).width);
-    const [a, b, c, d, e, f] = inTurn(framingMatrix(photo), scaling(size.width, size.height));
-    return paintImage(skia, size, (canvas) => {
-      canvas.concat([a, c, e, b, d, f, 0, 0, 1]);
-      drawStretched(canvas, source, { width: 1, height: 1 });
-    });
+    const uri = photo.sourceUri;
+    if (decoded?.uri !== uri) {
+      dropDecoded();
+      const file = files.get(uri);
+      const opened = file && openImage(skia, file.bytes);
+      if (!opened) throw new UserError(MISSING_PHOTO);
+      decoded = { uri, image: lend(opened, () => framedImage(skia, opened, UNFRAMED, sizeOf(opened))) };
+    }
+    return framedImage(skia, decoded.image, photo, size);
   }
 
-  function printOf({ photo, sharpen }: PictureItem, size: Size): SkImage {
-    const plain = framed(photo, size);
-    return sharpen > 0 ? lend(plain, () => sharpened(skia, plain, sharpen)) : plain;
+  function printOf(photo: FramedPhoto, size: Size): Print {
+    const key = JSON.stringify([photo.sourceUri, photo.crop, photo.rotation, photo.flipH, size]);
+    if (print?.key === key) return print;
+    dropPrint();
+    return (print = { key, plain: framed(photo, size) });
   }
 
   return {
     hold(uri, bytes) {
-      const encoded = openImage(skia, bytes);
-      if (!encoded) return () => undefined;
-      encoded.dispose();
+      checkPhotoFile(bytes);
       const file = files.get(uri) ?? { bytes, holders: 0 };
       files.set(uri, file);
       file.holders++;
       return () => {
         if (--file.holders > 0) return;
         files.delete(uri);
-        if (decoded?.uri === uri) forget();
+        if (decoded?.uri === uri) dropDecoded();
       };
     },
     has: (uri) => files.has(uri),
@@ -106,18 +93,17 @@ export function createDarkroom(skia: SkiaApi): Darkroom {
         return pixels as Uint8Array;
       }),
     draw(canvas, item, resolution) {
+      const { photo, tone, sharpen } = item;
       const size = inWholePixels(scaledBy(item, resolution));
-      const { sourceUri, crop, rotation, flipH } = item.photo;
-      const key = JSON.stringify([sourceUri, crop, rotation, flipH, item.sharpen, size]);
-      const image = lastPrint?.key === key ? lastPrint.image : printOf(item, size);
+      const made = printOf(photo, size);
       lend(skia.Paint(), (paint) => {
-        if (item.tone) lend(skia.ColorFilter.MakeMatrix(item.tone), (filter) => paint.setColorFilter(filter));
-        drawStretched(canvas, image, { width: item.width, height: item.height }, paint);
+        if (tone) lend(skia.ColorFilter.MakeMatrix(tone), (filter) => paint.setColorFilter(filter));
+        drawStretched(canvas, made.plain, item, paint);
+        if (sharpen === 0) return;
+        paint.setAlphaf(sharpen / 100);
+        drawStretched(canvas, (made.sharp ??= sharpened(skia, made.plain)), item, paint);
       });
-      if (image === lastPrint?.image) return;
-      if (size.width * size.height > LARGEST_PRINT_KEPT) return image.dispose();
-      lastPrint?.image.dispose();
-      lastPrint = { key, image };
+      if (size.width * size.height > LARGEST_PRINT_KEPT) dropPrint();
     },
   };
 }

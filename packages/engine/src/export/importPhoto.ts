@@ -1,8 +1,8 @@
 import { UserError } from '../core/errors';
-import { inWholePixels, scaledBy } from '../page/framing';
+import { framedSize, inWholePixels, scaledBy, UNFRAMED, type Framing } from '../page/framing';
 import type { Size } from '../page/model';
-import { checkPhotoFile, DAMAGED_PHOTO } from './photoFile';
-import { JPEG, lend, openImage, PNG, resized, sizeOf, type SkiaApi } from './skia';
+import { checkPhotoFile, DAMAGED_PHOTO, withExifHidden } from './photoFile';
+import { framedImage, JPEG, lend, openImage, PNG, sizeOf, type SkiaApi } from './skia';
 
 export interface KeptPhoto {
   bytes: Uint8Array;
@@ -15,6 +15,16 @@ export const LONGEST_KEPT_SIDE = 4200;
 /** Up to this size a PNG, which may be a drawing with hard edges, stays one. */
 const LARGEST_KEPT_PNG = 4e6;
 const QUALITY = 93;
+/** By EXIF orientation. */
+const UPRIGHTING: Record<number, Partial<Framing> | undefined> = {
+  2: { flipH: true },
+  3: { rotation: 180 },
+  4: { rotation: 180, flipH: true },
+  5: { rotation: 90, flipH: true },
+  6: { rotation: 90 },
+  7: { rotation: 270, flipH: true },
+  8: { rotation: 270 },
+};
 
 /**
  * The copy of a photo that a project keeps: upright, flattened on white, scaled down, and encoded anew, so
@@ -22,16 +32,19 @@ const QUALITY = 93;
  * instance for this alone.
  */
 export async function importPhoto(bytes: Uint8Array, loadSkia: () => Promise<SkiaApi>): Promise<KeptPhoto> {
-  const type = checkPhotoFile(bytes);
+  const { type, orientation } = checkPhotoFile(bytes);
+  // Skia would turn the whole photo before it is scaled down, in twice the time and memory.
+  const turn = type === 'jpg' ? UPRIGHTING[orientation] : undefined;
+  const framing = { ...UNFRAMED, ...turn };
   const skia = await loadSkia();
-  const original = openImage(skia, bytes);
+  const original = openImage(skia, turn ? withExifHidden(bytes) : bytes);
   if (!original || original.width() === 0) throw new UserError(DAMAGED_PHOTO);
-  const whole = sizeOf(original);
+  const whole = framedSize({ ...framing, sourceSize: sizeOf(original) });
   const size = inWholePixels(
     scaledBy(whole, Math.min(1, LONGEST_KEPT_SIDE / Math.max(whole.width, whole.height))),
   );
   const extension = type === 'png' && size.width * size.height <= LARGEST_KEPT_PNG ? 'png' : 'jpg';
-  const copy = lend(original, () => resized(skia, original, size, '#ffffff'));
+  const copy = lend(original, () => framedImage(skia, original, framing, size));
   return {
     bytes: lend(copy, () => copy.encodeToBytes(extension === 'png' ? PNG : JPEG, QUALITY)),
     extension,

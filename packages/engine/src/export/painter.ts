@@ -81,7 +81,7 @@ export function createPainter(skia: SkiaApi): Painter {
 
   function paintImageItem(canvas: SkCanvas, item: ImageItem, resolution: number) {
     if (item.kind === 'picture') darkroom.draw(canvas, item, resolution);
-    else stencil(canvas, item, resolution);
+    else stencil(canvas, item);
   }
 
   const paint: Painter['paint'] = (canvas, page, width, height, density = 1) => {

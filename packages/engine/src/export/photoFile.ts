@@ -13,20 +13,34 @@ const NAMES: Record<string, string> = {
   hevc: 'HEIC',
   hevx: 'HEIC',
 };
-const JPEG = { marker: 0xff, scan: 0xda, end: 0xd9 };
+const JPEG = { marker: 0xff, scan: 0xda, end: 0xd9, exif: 0xe1, comment: 0xfe };
 const PNG_END = 0x49454e44;
 
-/** The segments before the picture are stepped over, since one may hold a thumbnail with an end of its own. */
-function jpegEnds(bytes: Uint8Array): boolean {
-  let at = 2;
-  while (at + 3 < bytes.length && bytes[at + 1] !== JPEG.scan) {
-    at +=
-      bytes[at] === JPEG.marker && bytes[at + 1] !== JPEG.marker
-        ? 2 + bytes[at + 2] * 256 + bytes[at + 3]
-        : 1;
+/** Where each segment before the picture starts, and last where the picture does. */
+function jpegSegments(bytes: Uint8Array): number[] {
+  const starts: number[] = [];
+  for (let at = 2; at + 3 < bytes.length;) {
+    const isSegment = bytes[at] === JPEG.marker && bytes[at + 1] !== JPEG.marker;
+    if (isSegment) starts.push(at);
+    if (isSegment && bytes[at + 1] === JPEG.scan) break;
+    at += isSegment ? 2 + bytes[at + 2] * 256 + bytes[at + 3] : 1;
   }
+  return starts;
+}
+
+/** The end is sought after the segments, since one may hold a thumbnail with an end of its own. */
+function jpegEnds(bytes: Uint8Array): boolean {
+  let at = jpegSegments(bytes).at(-1) ?? 0;
+  if (bytes[at + 1] !== JPEG.scan) return false;
   while ((at = bytes.indexOf(JPEG.marker, at + 1)) >= 0) if (bytes[at + 1] === JPEG.end) return true;
   return false;
+}
+
+/** A copy in which a decoder finds no EXIF, and so leaves the pixels as they lie. */
+export function withExifHidden(jpeg: Uint8Array): Uint8Array {
+  const copy = new Uint8Array(jpeg);
+  for (const at of jpegSegments(copy)) if (copy[at + 1] === JPEG.exif) copy[at + 1] = JPEG.comment;
+  return copy;
 }
 
 /** Skia draws what there is of a cut-off file, and reports nothing. */
@@ -52,9 +66,9 @@ function headerOf(bytes: Uint8Array) {
   }
 }
 
-/** Returns the file's type, such as "png". */
-export function checkPhotoFile(bytes: Uint8Array): string {
-  const { type = '', width, height } = headerOf(bytes);
+/** Returns the file's type, such as "png", and a JPEG's EXIF orientation, from 1 to 8. */
+export function checkPhotoFile(bytes: Uint8Array): { type: string; orientation: number } {
+  const { type = '', width, height, orientation = 1 } = headerOf(bytes);
   if (!DECODED.includes(type)) {
     throw new UserError(
       `${NAMES[type] ?? type.toUpperCase()} pictures cannot be opened here. Save it as a JPEG or PNG, and choose that.`,
@@ -66,5 +80,5 @@ export function checkPhotoFile(bytes: Uint8Array): string {
     );
   }
   if (!isWhole(bytes, type)) throw new UserError(DAMAGED_PHOTO);
-  return type;
+  return { type, orientation };
 }

@@ -6,7 +6,7 @@ const CLAMP = 0;
 const INTERSECT = 1;
 /** The size of the detail that is raised, as a share of the picture, so that a preview looks like the print. */
 const RADIUS = 1 / 600;
-const MOST_GAIN = 5;
+const GAIN = 5;
 /** Layers are made a band at a time, since three of a whole page would be 100 MB. */
 const BAND = 400;
 
@@ -19,13 +19,12 @@ const toneOf = (gain: number, lift: number, alpha: number) =>
     0, 0, 0, alpha, 0,
   ];
 
-/** Overlays a picture with its own fine detail: itself, half mixed with its blurred negative. `amount` is to 100. */
-export function sharpened(skia: SkiaApi, image: SkImage, amount: number): SkImage {
+/** Overlays a picture with its own fine detail: itself, half mixed with its blurred negative. */
+export function sharpened(skia: SkiaApi, image: SkImage): SkImage {
   const size = sizeOf(image);
   const sigma = Math.max(0.7, RADIUS * Math.max(size.width, size.height));
-  const gain = (MOST_GAIN * amount) / 100;
   const [detail, negative] = [skia.Paint(), skia.Paint()];
-  const raise = skia.ColorFilter.MakeMatrix(toneOf(gain, (1 - gain) / 2, 1));
+  const raise = skia.ColorFilter.MakeMatrix(toneOf(GAIN, (1 - GAIN) / 2, 1));
   const invert = skia.ColorFilter.MakeMatrix(toneOf(-1, 1, 0.5));
   const blur = skia.ImageFilter.MakeBlur(sigma, sigma, CLAMP, null);
   detail.setBlendMode(OVERLAY);

@@ -1,14 +1,14 @@
 // What painting needs of Skia, which the engine may not import: its API is handed in, native on a phone and
 // CanvasKit elsewhere. CanvasKit frees nothing by itself, so whatever is made here must be disposed of.
 import type { SkCanvas, Skia, SkImage, SkPaint } from '@shopify/react-native-skia';
-import { inWholePixels, scaledBy } from '../page/framing';
+import { framingMatrix, inTurn, scaling, type Framing } from '../page/framing';
 import type { Size } from '../page/model';
 
 export type SkiaApi = typeof Skia;
 
 // The values of Skia's enums.
-export const LINEAR = 1;
-export const NO_MIPMAPS = 0;
+const LINEAR = 1;
+const NEAREST_MIPMAP = 1;
 export const JPEG = 3;
 export const PNG = 4;
 export const ALPHA_8 = 1;
@@ -46,28 +46,25 @@ export function paintImage(
   });
 }
 
+/** Not through `drawImageRect`, which ignores mipmaps, and so would leave a small copy jagged. */
 export function drawStretched(canvas: SkCanvas, image: SkImage, size: Size, paint?: SkPaint): void {
-  canvas.drawImageRectOptions(
-    image,
-    { x: 0, y: 0, ...sizeOf(image) },
-    { x: 0, y: 0, ...size },
-    LINEAR,
-    NO_MIPMAPS,
-    paint,
-  );
+  canvas.save();
+  canvas.scale(size.width / image.width(), size.height / image.height());
+  // The native binding takes `null` for no paint, but not `undefined`.
+  canvas.drawImageOptions(image, 0, 0, LINEAR, NEAREST_MIPMAP, paint ?? null);
+  canvas.restore();
 }
 
-/** A new image of this size. It is halved on the way, since one long step would skip pixels and leave jags. */
-export function resized(skia: SkiaApi, image: SkImage, size: Size, ground?: string): SkImage {
-  const isFar = image.width() > 2 * size.width;
-  const next = isFar ? inWholePixels(scaledBy(sizeOf(image), 0.5)) : size;
-  const step = paintImage(skia, next, (canvas) => {
-    if (ground) canvas.drawColor(skia.Color(ground));
-    drawStretched(canvas, image, next);
+/** A new image of this size, on white. */
+export function framedImage(skia: SkiaApi, image: SkImage, framing: Framing, size: Size): SkImage {
+  const [a, b, c, d, e, f] = inTurn(framingMatrix(framing), scaling(size.width, size.height));
+  return paintImage(skia, size, (canvas) => {
+    canvas.drawColor(skia.Color('#ffffff'));
+    canvas.concat([a, c, e, b, d, f, 0, 0, 1]);
+    drawStretched(canvas, image, { width: 1, height: 1 });
   });
-  return isFar ? lend(step, () => resized(skia, step, size)) : step;
 }
 
-/** `null` if Skia does not know the format. The pixels are decoded each time that it is drawn. */
+/** `null` if Skia does not know the format. CanvasKit decodes at once, and native Skia each time it draws. */
 export const openImage = (skia: SkiaApi, bytes: Uint8Array): SkImage | null =>
   lend(skia.Data.fromBytes(bytes), (data) => skia.Image.MakeImageFromEncoded(data));

@@ -1,9 +1,8 @@
 // Paints bitmaps through Skia.
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 import { rowBytes, type Bitmap } from '../core/bitmap';
-import { inWholePixels, scaledBy } from '../page/framing';
 import type { BitmapItem } from '../page/model';
-import { ALPHA_8, drawStretched, lend, PREMULTIPLIED, resized, type SkiaApi } from './skia';
+import { ALPHA_8, drawStretched, lend, PREMULTIPLIED, type SkiaApi } from './skia';
 
 function imageOf(skia: SkiaApi, { width, height, bits }: Bitmap): SkImage {
   const stride = rowBytes(width);
@@ -18,20 +17,15 @@ function imageOf(skia: SkiaApi, { width, height, bits }: Bitmap): SkImage {
   return image;
 }
 
-/** Draws at the canvas's origin, with this many pixels to the point. */
+/** Draws at the canvas's origin. */
 export function createStencil(skia: SkiaApi) {
   // A preview shows the same bitmap again and again.
-  let last: { bitmap: Bitmap; width: number; image: SkImage } | undefined;
-  return (canvas: SkCanvas, item: BitmapItem, resolution: number): void => {
-    const { bitmap, width, height } = item;
-    const size = inWholePixels(scaledBy(item, resolution));
-    if (2 * size.width > bitmap.width) {
-      return lend(imageOf(skia, bitmap), (image) => drawStretched(canvas, image, { width, height }));
-    }
-    if (last?.bitmap !== bitmap || last.width !== size.width) {
-      const image = lend(imageOf(skia, bitmap), (whole) => resized(skia, whole, size));
+  let last: { bitmap: Bitmap; image: SkImage } | undefined;
+  return (canvas: SkCanvas, { bitmap, width, height }: BitmapItem): void => {
+    if (last?.bitmap !== bitmap) {
+      const image = imageOf(skia, bitmap);
       last?.image.dispose();
-      last = { bitmap, width: size.width, image };
+      last = { bitmap, image };
     }
     drawStretched(canvas, last.image, { width, height });
   };

@@ -37,7 +37,7 @@ const BY_DETAIL: Record<
 /** Lines up to about twice this wide are told from shadows. */
 const PAPER_REACH = 14;
 /** A shadow leaves at least this share of the paper's light. Anything darker is ink, however wide. */
-const DEEPEST_SHADOW = 0.35;
+const DEEPEST_SHADOW = 0.26;
 /** A mark must somewhere be this many times as dark as the threshold. */
 const SURE = 1.5;
 /** Ink is solid where it is this many times as thick as the drawing's usual line, and this far from paper. */

@@ -26,6 +26,7 @@ export interface FramedPhoto extends Framing {
 /** x becomes ax + cy + e, and y becomes bx + dy + f. */
 export type Matrix = [a: number, b: number, c: number, d: number, e: number, f: number];
 
+export const UNFRAMED: Framing = { crop: null, rotation: 0, flipH: false };
 export const WHOLE: Rect = { x: 0, y: 0, w: 1, h: 1 };
 
 export const scaling = (x: number, y: number): Matrix => [x, 0, 0, y, 0, 0];

@@ -1,7 +1,15 @@
 // What the tools that start from a photo have in common.
 import { boolean, number, object, string } from 'yup';
 import type { Printout } from '../page/block';
-import { fitted, framedSize, ROTATIONS, WHOLE, type FramedPhoto, type Framing } from '../page/framing';
+import {
+  fitted,
+  framedSize,
+  ROTATIONS,
+  UNFRAMED,
+  WHOLE,
+  type FramedPhoto,
+  type Framing,
+} from '../page/framing';
 import { heading } from '../page/heading';
 import { group, type Item, type Size } from '../page/model';
 import type { Style } from '../page/style';
@@ -21,8 +29,6 @@ export interface PictureTool<Payload extends PicturePayload = PicturePayload> ex
 }
 
 export const isPictureTool = (tool: Tool): tool is PictureTool => 'placedOnPhoto' in tool;
-
-export const UNFRAMED: Framing = { crop: null, rotation: 0, flipH: false };
 
 export const PICTURE_DEFAULTS: PicturePayload = {
   ...BASE_DEFAULTS,

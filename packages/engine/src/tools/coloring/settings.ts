@@ -8,8 +8,8 @@ import { between, PICTURE_DEFAULTS, pictureSchema, type PicturePayload } from '.
 /** The threshold means something else in each, so each has its own to start from. */
 export const STYLES = {
   clean: { name: 'Clean', threshold: 128 },
-  classic: { name: 'Classic', threshold: 60 },
-  drawing: { name: 'Drawing', threshold: 40 },
+  classic: { name: 'Classic', threshold: 40 },
+  drawing: { name: 'Drawing', threshold: 24 },
 };
 
 export type StyleId = keyof typeof STYLES;

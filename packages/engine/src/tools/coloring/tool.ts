@@ -3,9 +3,9 @@ import { unpack } from '../../lineart/bitmap';
 import { CLASSIC_LONGEST_SIDE, classicArt } from '../../lineart/classic';
 import { CLEAN_PIXELS, cleanArt } from '../../lineart/clean';
 import { DRAWING_PIXELS, drawingArt } from '../../lineart/drawing';
-import { framedSize, inWholePixels, scaledBy } from '../../page/framing';
+import { framedSize, inWholePixels, scaledBy, UNFRAMED } from '../../page/framing';
 import type { Size } from '../../page/model';
-import { photoOf, photosOf, UNFRAMED, type PictureTool } from '../pictureTool';
+import { photoOf, photosOf, type PictureTool } from '../pictureTool';
 import { layoutColoring } from './layout';
 import { BLANK, DEFAULTS, schema, STYLES, type ColoringPayload } from './settings';
 

@@ -1,8 +1,8 @@
 import { wait } from '../../core/job';
 import { PRINT_DPI } from '../../core/units';
-import { framedSize, inWholePixels } from '../../page/framing';
+import { framedSize, inWholePixels, UNFRAMED } from '../../page/framing';
 import { dpiOf, picturesOn } from '../../page/pictures';
-import { photosOf, UNFRAMED, type PictureTool } from '../pictureTool';
+import { photosOf, type PictureTool } from '../pictureTool';
 import { layoutPhoto } from './layout';
 import { DEFAULTS, schema, type PhotoPayload } from './settings';
 
