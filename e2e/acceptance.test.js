@@ -1,7 +1,9 @@
+import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
+import { PNG } from 'pngjs';
 import { gridIn, inkShare, readPdf } from '../packages/engine/src/export/testing/readPdf';
 import { solveByTrial } from '../packages/engine/src/tools/sudoku/testing/byHand';
-import { CLUE_LINES, drive, TEN_WORDS, test } from './app.js';
+import { CLUE_LINES, COFFEE, drive, TEN_WORDS, test } from './app.js';
 
 test('check 1: a fresh install shows “No projects yet” and the tool buttons', async ({ app, page }) => {
   await page.goto('/');
@@ -136,6 +138,30 @@ test('check 7: an A4 PDF has the puzzle page, then an answer page with the words
   );
   expect([...hidden].filter((each) => !marked.includes(each))).toEqual([]);
   expect(marked.length).toBeLessThan(225 * 0.6);
+});
+
+test('check 8: a photo converted at high detail is black on white, and 2550×3300 on US Letter at 300 dpi', async ({
+  app,
+}) => {
+  await app.start('Coloring Page');
+  await app.pick(COFFEE);
+  await app.tap('High', 'radio');
+  await app.tap('Convert');
+  await app.see(/^Line art$/);
+  await app.see(/^Original$/);
+  await app.tap('Export');
+  await app.tap('PNG', 'radio');
+  await app.tap('300 dpi', 'radio');
+  const { width, height, data } = PNG.sync.read(readFileSync((await app.download('Export PNG')).path));
+  const shares = { black: 0, white: 0, colored: 0 };
+  for (let at = 0; at < data.length; at += 4) {
+    if (data[at] === 0) shares.black += 4 / data.length;
+    if (data[at] === 255) shares.white += 4 / data.length;
+    if (data[at] !== data[at + 2]) shares.colored++;
+  }
+  expect([width, height, shares.colored]).toEqual([2550, 3300, 0]);
+  expect(shares.black).toBeGreaterThan(0.02);
+  expect(shares.black + shares.white).toBeGreaterThan(0.98);
 });
 
 test('check 11: a renamed project is first, with its new name, after a restart', async ({

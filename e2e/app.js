@@ -1,5 +1,6 @@
 // What the browser tests do, in a user's words.
 import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import { expect, test as base } from '@playwright/test';
 
 export const TEN_WORDS = 'Mercury Venus Earth Mars Jupiter Saturn Uranus Neptune Comet Orbit'.split(' ');
@@ -7,6 +8,8 @@ export const TEN_WORDS = 'Mercury Venus Earth Mars Jupiter Saturn Uranus Neptune
 export const CLUE_LINES = readFileSync(new URL('../examples/solar-system.txt', import.meta.url), 'utf8')
   .trim()
   .split('\n');
+
+export const COFFEE = fileURLToPath(new URL('../examples/coffee.jpg', import.meta.url));
 
 export function drive(page) {
   const control = (name, role = 'button') => page.getByRole(role, { name, exact: true });
@@ -30,7 +33,20 @@ export function drive(page) {
       await page.goto('/');
       await app.tap('New project');
       await app.tap(new RegExp(`^${tool}: `));
-      await expect(control('Generate')).toBeVisible();
+      await expect(control(/^(Generate|Choose a photo)$/)).toBeVisible();
+    },
+    async pick(file, button = 'Choose a photo') {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap(button)]);
+      await chooser.setFiles(file);
+    },
+    /** Places are fractions of the surface. */
+    async drag(surface, ...places) {
+      const { x, y, width, height } = await surface.boundingBox();
+      for (const [at, [across, down]] of places.entries()) {
+        await page.mouse.move(x + across * width, y + down * height, { steps: 4 });
+        if (at === 0) await page.mouse.down();
+      }
+      await page.mouse.up();
     },
     async make(title) {
       await app.start();

@@ -38,6 +38,13 @@ test.concurrent('Hermes makes the same sudoku as Node from the same seeds', asyn
   expect(hermes).toEqual(node);
 });
 
+test.concurrent('Hermes finds about as many lines in a picture as Node, in each style', async () => {
+  const [node, hermes] = await onBoth('../../bench/workloads/coloring.js', 'convertShapes');
+  expect(Math.min(...node)).toBeGreaterThan(10);
+  // Their sines and exponentials may differ in the last digit.
+  node.forEach((size, at) => expect(hermes[at] / size).toBeCloseTo(1, 1));
+});
+
 test.concurrent('Hermes writes a PDF of the same pages', async () => {
   const puzzles = await runOn(
     'node',

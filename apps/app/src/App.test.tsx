@@ -1,11 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
+import {
+  getMediaLibraryPermissionsAsync,
+  launchImageLibraryAsync,
+  requestMediaLibraryPermissionsAsync,
+} from 'expo-image-picker';
 import { printAsync } from 'expo-print';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 import { strFromU8, strToU8 } from 'fflate';
+import { Linking } from 'react-native';
 import { App } from './App';
 import { library } from './library';
+import { readSamplePhoto } from './platform/assets';
 import { disk } from './testing/fileSystem';
 
 configure({ asyncUtilTimeout: 60_000 });
@@ -122,4 +129,47 @@ test('the preview draws through the phone’s canvas', async () => {
   });
   await tap('Zoom in on page 1 of 2');
   expect(await screen.findByRole('heading', { name: 'Page 1 of 2' })).toBeOnTheScreen();
+});
+
+function answerPhotoAccess(status) {
+  for (const ask of [getMediaLibraryPermissionsAsync, requestMediaLibraryPermissionsAsync]) {
+    jest.mocked(ask).mockResolvedValue({ status, granted: status === 'granted' });
+  }
+}
+
+test('check 9: with photo access denied, the Photo Editor shows the message and a Settings button', async () => {
+  answerPhotoAccess('denied');
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await render(<App />);
+  await tap(/^Photo Editor: /);
+  expect(await screen.findByText('Photo access is needed to pick an image')).toBeOnTheScreen();
+  await tap('Choose a photo');
+  await tap('Open Settings');
+  expect(openSettings).toHaveBeenCalled();
+  expect(launchImageLibraryAsync).not.toHaveBeenCalled();
+});
+
+test('a cancelled pick changes nothing, and a picked photo is copied, converted and saved', async () => {
+  answerPhotoAccess('granted');
+  disk.files.set('file:///cache/photo.jpg', await readSamplePhoto());
+  jest
+    .mocked(launchImageLibraryAsync)
+    .mockResolvedValueOnce({ canceled: true, assets: null })
+    .mockResolvedValueOnce({ canceled: false, assets: [{ uri: 'file:///cache/photo.jpg' }] });
+  await render(<App />);
+  await tap(/^Coloring Page: /);
+  await tap('Choose a photo');
+  expect(launchImageLibraryAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ preferredAssetRepresentationMode: 'compatible' }),
+  );
+  expect(await library.listDrafts()).toEqual([]);
+  await tap('Choose a photo');
+  await tap('Classic', 'radio');
+  await tap('Convert');
+  await tap('Export');
+  await tap('Export PDF');
+  await screen.findByText('Exported Coloring Page.pdf.');
+  const [{ photos }] = (await library.listProjects()).rows;
+  expect(photos).toEqual([expect.stringMatching(/^photos\/.*\.jpg$/)]);
+  expect(await library.readPhoto(photos[0])).not.toBeNull();
 });

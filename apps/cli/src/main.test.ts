@@ -182,3 +182,45 @@ test('a level is refused for 4×4, which has only one', () => {
   });
   expect(run('sudoku --kind sudoku4').stderr).toContain('Wrote sudoku.pdf (4 puzzles');
 });
+
+const COFFEE = join(import.meta.dirname, '../../../examples/coffee.jpg');
+
+test.each([
+  ['coloring --style clean', 0],
+  ['coloring --style classic --no-remove-fill', 2],
+  ['photo --filter sepia --brightness -20 --sharpen 50 --rotate 90 --flip --crop 10,0,60,100 --text Hi', 1],
+])('the PDF of “%s” matches its PNG, and its SVG has %i images', (line, images) => {
+  run(`${line} --page 6x9 -o a.json`, COFFEE);
+  for (const name of ['a.pdf', 'a.png', 'a.svg'])
+    expect(run(`export a.json --dpi 150 -o ${name}`).status).toBe(0);
+  const pdf = readPdf(at('a.pdf'));
+  expect(pdf.sizes).toEqual([[432, 648]]);
+  expect(inkShare(pdf.image(1, 72))).toBeGreaterThan(0.02);
+  expect(largestDifference(pdf.image(1, 150), png('a.png'), 150)).toBeLessThan(0.13);
+  expect(readFileSync(at('a.svg'), 'utf8').split('<image ')).toHaveLength(images + 1);
+  expect(readFileSync(at('a.pdf'), 'latin1').split('/Subtype /Image')).toHaveLength(images + 1);
+});
+
+test('a photo that prints under 300 dpi gets a warning, and a file that is no photo an error', () => {
+  expect(run('photo -o a.pdf', COFFEE)).toMatchObject({
+    status: 0,
+    stderr: expect.stringContaining('prints at 82 dpi'),
+  });
+  expect(run('coloring list.txt -o b.pdf')).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('list.txt: This file is not a picture'),
+  });
+});
+
+test('a project file cannot make the command read another file as its photo', () => {
+  run('photo -o a.json', COFFEE);
+  const record = project('a.json');
+  writeFileSync(
+    at('b.json'),
+    JSON.stringify({ ...record, payload: { ...record.payload, sourceUri: COFFEE } }),
+  );
+  expect(run('export b.json -o b.pdf')).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('Source image missing'),
+  });
+});

@@ -1,7 +1,7 @@
 // Photos as pixels. Their files are small and stay in memory. Only the photo last used is kept decoded.
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 import { UserError } from '../core/errors';
-import { inWholePixels, scaledBy, UNFRAMED, type FramedPhoto } from '../page/framing';
+import { framedSize, inWholePixels, scaledBy, UNFRAMED, type FramedPhoto } from '../page/framing';
 import type { PictureItem, Size } from '../page/model';
 import { MISSING_PHOTO } from '../page/pictures';
 import { checkPhotoFile } from './photoFile';
@@ -101,7 +101,12 @@ export function createDarkroom(skia: SkiaApi): Darkroom {
         drawStretched(canvas, made.plain, item, paint);
         if (sharpen === 0) return;
         paint.setAlphaf(sharpen / 100);
-        drawStretched(canvas, (made.sharp ??= sharpened(skia, made.plain)), item, paint);
+        drawStretched(
+          canvas,
+          (made.sharp ??= sharpened(skia, made.plain, size.width / framedSize(photo).width)),
+          item,
+          paint,
+        );
       });
       if (size.width * size.height > LARGEST_PRINT_KEPT) dropPrint();
     },

@@ -5,7 +5,7 @@ const OVERLAY = 15;
 const CLAMP = 0;
 const INTERSECT = 1;
 /** The size of the detail that is raised, as a share of the picture, so that a preview looks like the print. */
-const RADIUS = 1 / 600;
+const RADIUS = 1 / 450;
 const GAIN = 5;
 /** Layers are made a band at a time, since three of a whole page would be 100 MB. */
 const BAND = 400;
@@ -20,9 +20,10 @@ const toneOf = (gain: number, lift: number, alpha: number) =>
   ];
 
 /** Overlays a picture with its own fine detail: itself, half mixed with its blurred negative. */
-export function sharpened(skia: SkiaApi, image: SkImage): SkImage {
+export function sharpened(skia: SkiaApi, image: SkImage, enlargement: number): SkImage {
   const size = sizeOf(image);
-  const sigma = Math.max(0.7, RADIUS * Math.max(size.width, size.height));
+  // An enlarged photo has no detail finer than its own pixels.
+  const sigma = Math.max(0.7, 1.2 * enlargement, RADIUS * Math.max(size.width, size.height));
   const [detail, negative] = [skia.Paint(), skia.Paint()];
   const raise = skia.ColorFilter.MakeMatrix(toneOf(GAIN, (1 - GAIN) / 2, 1));
   const invert = skia.ColorFilter.MakeMatrix(toneOf(-1, 1, 0.5));

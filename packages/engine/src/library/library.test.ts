@@ -5,6 +5,7 @@ import { finish } from '../core/job';
 import { fonts } from '../page/testing/fonts';
 import { textOf } from '../page/testing/inspect';
 import { makePuzzle, pagesOf } from '../tools/make';
+import { photoTool } from '../tools/photo/tool';
 import { toolOf } from '../tools/registry';
 import { wordSearchTool as tool } from '../tools/wordsearch/tool';
 import { createQueue, StorageFull } from './host';
@@ -251,11 +252,54 @@ test('a library stored in format 2 opens whole, and each of its projects prints'
   const originals = Object.keys(stored)
     .filter((path) => path.startsWith('projects/'))
     .map((path) => JSON.parse(stored[path]));
-  expect(originals.length).toBeGreaterThanOrEqual(3);
+  expect(originals).toHaveLength(5);
   expect((await library.listProjects()).rows).toHaveLength(originals.length);
   for (const { id, payload, pageSetup } of originals) {
     const { value } = await library.loadProject(id);
     expect(value).toMatchObject({ payload, pageSetup });
     expect(textOf(pagesOf(toolOf(value), value.payload, pageSetup, fonts).pages[0])).toContain(payload.title);
   }
+});
+
+describe('photos', () => {
+  const withPhoto = (id, sourceUri) =>
+    newProject(photoTool, id, '2027-01-01T00:00:00.000Z', { ...photoTool.defaults, sourceUri });
+
+  async function withSavedPhoto() {
+    const host = memoryHost();
+    const library = createLibrary(host);
+    const uri = await library.addPhoto(strToU8('pixels'), 'jpg');
+    await library.saveProject(withPhoto('first', uri), 0, null);
+    return { library, uri, files: host.disk.files };
+  }
+
+  test('a photo stays while a duplicate or a draft names it, and goes with the last', async () => {
+    const { library, uri, files } = await withSavedPhoto();
+    const { value: copy } = await library.duplicateProject('first');
+    await library.deleteProject('first');
+    expect(strFromU8(await library.readPhoto(uri))).toBe('pixels');
+    const key = await library.keepDraft({ project: withPhoto('unsaved', uri), base: 0, typed: '' }, null);
+    await library.deleteProject(copy.id);
+    expect(files.has(uri)).toBe(true);
+    await library.discardDraft(key);
+    await library.sweep();
+    expect([...files.keys()]).toEqual([]);
+  });
+
+  test.each(['projects', 'drafts'])(
+    'no photo is swept while one of the %s cannot be read',
+    async (folder) => {
+      const { library, files } = await withSavedPhoto();
+      const unclaimed = await library.addPhoto(strToU8('more'), 'png');
+      files.set(`${folder}/newer.1.json`, strToU8('{"formatVersion":999}'));
+      await library.sweep();
+      expect(files.has(unclaimed)).toBe(true);
+    },
+  );
+
+  test('a project cannot name a file that is no photo of the library', async () => {
+    const { library } = await withSavedPhoto();
+    for (const path of ['projects/first.1.json', 'photos/../projects/first.1.json'])
+      expect(await library.readPhoto(path)).toBeNull();
+  });
 });

@@ -49,6 +49,7 @@ const DOT_DARKNESS = 0.6;
 const DOT_SHARE = 0.55;
 /** The grain of paper is about this dark. */
 const FAINTEST = 0.04;
+const SHADOW_TIP = 5 * PAPER_REACH;
 const BRIDGE = 7;
 
 /** Along rows, written as columns: the lightest (`sign` 1) or darkest (-1) value within `PAPER_REACH`. */
@@ -125,12 +126,17 @@ export function* drawingArt(raster: Raster, detail: Detail, threshold: number): 
   const gray = blurred(toGray(raster, new Float32Array(width * height)), raster, ...blurs);
   const darkness = yield* step(darknessOf(gray, raster), 1, 3);
   const ink = inkOf(darkness, raster, level);
+  const isAtEdge = (pixel: number) =>
+    (pixel + 2) % width < 4 || pixel < 2 * width || pixel >= (height - 2) * width;
   yield 0.7;
   for (const mark of piecesOf(ink, width)) {
     const span = spanOf(mark, width);
     const darkest = mark.reduce((most, pixel) => Math.max(most, darkness[pixel]), 0);
     const isDot = span >= LEAST_DOT && mark.length > DOT_SHARE * span * span && darkest > DOT_DARKNESS;
-    if (darkest < Math.min(SURE * level, (1 + level) / 2) || (span < speck && !isDot)) paint(ink, mark, 0);
+    // Where a shadow meets the picture's edge at a slant, its tip is as thin as a line.
+    const isShadowTip = span < SHADOW_TIP && darkest < DOT_DARKNESS && mark.some(isAtEdge);
+    if (isShadowTip || darkest < Math.min(SURE * level, (1 + level) / 2) || (span < speck && !isDot))
+      paint(ink, mark, 0);
   }
   yield 0.75;
   const lines = thin(ink.slice(), width);
