@@ -3,7 +3,7 @@
 import { step, type Job } from '../core/job';
 import { vectorArt, type Detail, type VectorArt } from './art';
 import { gatherEvidence, type Evidence } from './evidence';
-import { bridgeGaps, openCrampedCells } from './mend';
+import { bridgeGaps, dropHooks, dropRungs, openCrampedCells } from './mend';
 import { outlinesOf } from './outlines';
 import {
   distancesFrom,
@@ -25,20 +25,24 @@ import { strokesOf } from './strokes';
 export const CLEAN_PIXELS = 280_000;
 
 const STRICTNESS: Record<Detail, number> = { low: 1.4, medium: 1, high: 0.72 };
-const BORDER_COST = 0.38;
+const BORDER_COST = 0.3;
 /** A line is traced where it is this dark, and kept if its darkness over the mean adds up to the sum. */
 const LINE_FROM = 0.45;
 const LINE_MEAN = 0.66;
 const LINE_SUM = 4.5;
 /** A line this near a border is the same line. */
 const NEAR = 3.5;
-const BRIDGE = 13;
+const BRIDGE = 18;
 const SPUR = 7;
+const RUNG = 16;
+const FAINT_RUNG = 0.5;
+const HOOK = 22;
+const HOOK_NEAR = 4;
 /** The radius of the least cell that is kept. */
 const CRAYON = 3.5;
 const SMALLEST_MARK = 9;
 const SMOOTH_FAINT = 6;
-const SMOOTH_CLEAR = 3;
+const SMOOTH_CLEAR = 2.4;
 
 function addDetailLines(ink: Mask, evidence: Evidence, strictness: number): void {
   const { width, lines } = evidence;
@@ -70,6 +74,8 @@ export function* cleanArt(raster: Raster, detail: Detail, threshold: number): Jo
     yield done;
     pruneSpurs(openCrampedCells(ink, raster, CRAYON, heights), width, SPUR);
   }
+  yield 0.88;
+  dropHooks(dropRungs(ink, width, RUNG, heights, FAINT_RUNG * strictness), width, HOOK, HOOK_NEAR);
   yield 0.9;
   const solid = yield* step(darkSpots(evidence), 18, 20);
   const marks = ink.slice();

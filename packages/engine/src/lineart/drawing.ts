@@ -91,7 +91,7 @@ function inkOf(darkness: Plane, extent: Extent, level: number): Mask {
   const ink = maskAbove(darkness, level, extent);
   paint(
     ink,
-    pixelsOf(ink).filter((pixel) => darkness[pixel] < 0.85 * around[pixel]),
+    pixelsOf(ink).filter((pixel) => darkness[pixel] < 0.7 * around[pixel]),
     0,
   );
   return ink;

@@ -28,7 +28,7 @@ const LINE = { floor: 2, disorder: 0.3, grain: 1.7, onSubject: 1 };
 const DISORDER_REACH = 9;
 const GRAIN_REACH = 24;
 /** Edges are judged against a photo's strongest, but a soft one must not have its noise raised to edges. */
-const FAINTEST_CLEAR_EDGE = 5;
+const FAINTEST_CLEAR_EDGE = 5.5;
 /** A dull or dim photo is stretched toward this range of lightness. */
 const FULL_RANGE = 85;
 const MOST_STRETCH = 2.5;

@@ -4,6 +4,8 @@ import { branchesOf, erase, thin, type Branch } from './skeleton';
 
 /** A loose end's direction is taken over this many pixels. */
 const AIM = 7;
+/** A rung's ends lie on the lines that it joins, and are as strong. */
+const RUNG_ENDS = 2;
 /** Turns from straight ahead at which a line is looked for, in radians. */
 const TURNS = [0, 0.25, -0.25, 0.5, -0.5, 0.8, -0.8];
 
@@ -88,6 +90,39 @@ export function openCrampedCells(mask: Mask, extent: Extent, radius: number, str
     const faintest = sides.reduce((least, side) => (worth(side) < worth(least) ? side : least));
     erase(mask, faintest);
     erased.add(faintest);
+  }
+  return thin(mask, width);
+}
+
+/** Removes short, faint lines between two others, such as the rungs that a thin band gets. */
+export function dropRungs(
+  mask: Mask,
+  width: number,
+  longest: number,
+  strengths: Plane,
+  faintest: number,
+): Mask {
+  for (const branch of branchesOf(mask, width)) {
+    const { pixels, loose } = branch;
+    if (loose.includes(true) || pixels.length < RUNG_ENDS * 2 + 1 || pixels.length > longest) continue;
+    if (meanOver(strengths, pixels.slice(RUNG_ENDS, -RUNG_ENDS)) < faintest) erase(mask, branch);
+  }
+  return thin(mask, width);
+}
+
+/** Removes short side branches that end within `near` of another line: what is left of a cell that was opened. */
+export function dropHooks(mask: Mask, width: number, longest: number, near: number): Mask {
+  for (const branch of branchesOf(mask, width)) {
+    const { pixels, loose } = branch;
+    if (loose[0] === loose[1] || pixels.length > longest) continue;
+    const tip = pixels[loose[0] ? 0 : pixels.length - 1];
+    let crowded = false;
+    for (let down = -near; down <= near; down++) {
+      for (let pixel = tip + down * width - near; pixel <= tip + down * width + near; pixel++) {
+        crowded ||= mask[pixel] === 1 && !pixels.includes(pixel);
+      }
+    }
+    if (crowded) erase(mask, branch);
   }
   return thin(mask, width);
 }

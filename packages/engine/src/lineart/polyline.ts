@@ -5,7 +5,7 @@ export type Polyline = number[];
 const RESTORED = 0.7;
 /** A sweep is this much smoother than a line, and stands in for it where they are within this many pixels. */
 const SWEEP = 3;
-const SWEEP_WITHIN = 1.7;
+const SWEEP_WITHIN = 1.4;
 
 export const isClosed = (line: Polyline): boolean =>
   line.length > 4 && line[0] === line[line.length - 2] && line[1] === line[line.length - 1];

@@ -5,14 +5,16 @@ import { blurred, clearBorder, type Mask, type Plane } from './plane';
 import { watershed, type Basins } from './watershed';
 
 /** How much a dark line counts beside an edge: for keeping a border, and for where that runs. */
-const LINE_WEIGHT = 0.2;
-const LINE_PULL = 0.5;
+const LINE_WEIGHT = 0.3;
+const LINE_PULL = 0.3;
 /** One strong stretch must not save a border that is weak elsewhere. */
-const STRONGEST = 1.3;
+const STRONGEST = 1.1;
 /** A border is worth more between unlike colors, and less round a region under the full area. */
-const COLOR_POWER = 0.45;
-const FULL_AREA = 1500;
-const AREA_POWER = 0.22;
+const COLOR_POWER = 0.7;
+/** Lightness counts for less than color, since shading changes it within one thing. */
+const SHADING = 0.6;
+const FULL_AREA = 2500;
+const AREA_POWER = 0.28;
 /** No room for a crayon: in pixels, and in pixels across. */
 const SMALLEST_AREA = 70;
 const THINNEST = 3.5;
@@ -36,7 +38,7 @@ interface Border {
   one: Region;
   other: Region;
   length: number;
-  /** Summed along it. */
+  /** The square root, summed along it, so that a border must be clear all the way to be worth much. */
   strength: number;
   cost: number;
 }
@@ -98,7 +100,7 @@ function firstBorders(labels: Int32Array, regions: Region[], heights: Plane, wid
       const other = labels[at + step];
       if (other === label || other < 0) continue;
       const strength = heights[at] > heights[at + step] ? heights[at] : heights[at + step];
-      add(regions[label], regions[other], 1, strength < STRONGEST ? strength : STRONGEST);
+      add(regions[label], regions[other], 1, Math.sqrt(strength < STRONGEST ? strength : STRONGEST));
     }
   }
   return borders;
@@ -113,13 +115,13 @@ function mergeRound(borders: Border[], limit: number, round: number, dissolve: b
   }
   const cheap = borders.filter((border) => {
     const { one, other, length, strength } = border;
-    const l = one.l / one.area - other.l / other.area;
+    const l = SHADING * (one.l / one.area - other.l / other.area);
     const a = one.a / one.area - other.a / other.area;
     const b = one.b / one.area - other.b / other.area;
     const contrast = (Math.sqrt(l * l + a * a + b * b) + 3) / 30;
     const cramped = dissolve && (one.area < SMALLEST_AREA || 2 * one.area < THINNEST * one.perimeter);
     border.cost =
-      (strength / length) * contrast ** COLOR_POWER * Math.min(1, one.area / FULL_AREA) ** AREA_POWER;
+      (strength / length) ** 2 * contrast ** COLOR_POWER * Math.min(1, one.area / FULL_AREA) ** AREA_POWER;
     return border.cost < limit || cramped;
   });
   for (const { one, other } of cheap.sort((first, second) => first.cost - second.cost)) {

@@ -1,6 +1,6 @@
 import type { Extent, Plane } from './plane';
 
-const SEED_SPACING = 5;
+const SEED_SPACING = 4;
 const LEVELS = 256;
 
 export interface Basins {

@@ -8,8 +8,8 @@ import type { PhotoPayload, PhotoText } from './settings';
 import { toneOf } from './tone';
 
 // In ems.
-const LEADING = 1.25;
-const BASELINE = 0.98;
+const LEADING = 1.35;
+const BASELINE = 1.02;
 const EDGE = 0.15;
 
 /** A text wraps, shrinks and shifts as it must to stay on the picture. */
