@@ -140,6 +140,7 @@ export function* drawingArt(raster: Raster, detail: Detail, threshold: number): 
   }
   yield 0.75;
   const lines = thin(ink.slice(), width);
+  yield 0.78;
   pruneSpurs(openCrampedCells(lines, raster, cell, darkness), width, spur);
   bridgeGaps(lines, raster, BRIDGE);
   const solid = yield* step(partSolids(lines, ink, raster), 8, 10);

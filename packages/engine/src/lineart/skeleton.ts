@@ -12,18 +12,32 @@ const REMOVABLE = Uint8Array.from({ length: 256 }, (_, ring) => {
 /** Peels one side at a time, so that what is left lies in the middle. */
 export function thin(mask: Mask, width: number): Mask {
   const ring = ringOf(width);
-  let pixels = pixelsOf(mask);
-  for (let before = Infinity; pixels.length < before; pixels = pixels.filter((pixel) => mask[pixel])) {
-    before = pixels.length;
+  const removable = (pixel: number) => {
+    let around = 0;
+    for (let side = 0; side < 8; side++) around |= mask[pixel + ring[side]] << side;
+    return REMOVABLE[around] === 1;
+  };
+  // Only the rim is looked at, so that a wide area costs its pixels once, and not once for each layer.
+  let rim = pixelsOf(mask).filter(
+    (pixel) => !(mask[pixel - width] & mask[pixel + width] & mask[pixel - 1] & mask[pixel + 1]),
+  );
+  const onRim = new Uint8Array(mask.length);
+  paint(onRim, rim, 1);
+  for (let peeled = true; peeled; rim = rim.filter((pixel) => mask[pixel])) {
+    peeled = false;
     for (const outward of [-width, width, -1, 1]) {
-      const exposed = pixels.filter((pixel) => mask[pixel + outward] === 0 && mask[pixel] === 1);
-      const removable = (pixel: number) => {
-        let around = 0;
-        for (let side = 0; side < 8; side++) around |= mask[pixel + ring[side]] << side;
-        return REMOVABLE[around] === 1;
-      };
       // Judged all at once, or a line two pixels thick would be eaten from its end.
-      paint(mask, exposed.filter(removable), 0);
+      const going = rim.filter(
+        (pixel) => mask[pixel + outward] === 0 && mask[pixel] === 1 && removable(pixel),
+      );
+      paint(mask, going, 0);
+      for (const pixel of going) {
+        peeled = true;
+        for (let side = 0; side < 8; side += 2) {
+          const bared = pixel + ring[side];
+          if (mask[bared] === 1 && onRim[bared] === 0) onRim[(rim[rim.length] = bared)] = 1;
+        }
+      }
     }
   }
   return mask;
