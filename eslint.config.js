@@ -13,7 +13,9 @@ const LAYERS = {
   lineart: ['core'],
   export: ['core', 'page'],
   tools: ['core', 'page', 'words', 'lineart'],
-  library: ['core', 'page', 'words', 'tools'],
+  book: ['core', 'page', 'words', 'tools'],
+  research: ['core', 'words', 'tools', 'book'],
+  library: ['core', 'page', 'words', 'tools', 'book', 'research'],
 };
 
 const HOST_IMPORTS = {

@@ -9,6 +9,7 @@ import { library } from './library';
 import { FACE_ASSETS } from './platform/faceAssets';
 import { linking } from './platform/window';
 import type { Routes } from './routes';
+import { NewBookScreen } from './screens/book/NewBookScreen';
 import { EditorScreen } from './screens/editor/EditorScreen';
 import { ExportScreen } from './screens/export/ExportScreen';
 import { HomeScreen } from './screens/home/HomeScreen';
@@ -44,6 +45,7 @@ export function App() {
         >
           <Stack.Screen name="Home" component={HomeScreen} />
           <Stack.Screen name="ToolPicker" component={ToolPickerScreen} />
+          <Stack.Screen name="NewBook" component={NewBookScreen} />
           <Stack.Screen name="Editor" component={EditorScreen} />
           <Stack.Group
             screenOptions={{

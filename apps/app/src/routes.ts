@@ -1,10 +1,18 @@
+import type { Book } from '@puzzle-book/engine/book/book';
+import type { Place } from '@puzzle-book/engine/book/sections';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type Routes = {
   Home: undefined;
   ToolPicker: undefined;
-  /** `tool` starts a new project if there is none with this id. `draft` picks one of several drafts. */
-  Editor: { id: string; tool?: string; draft?: string };
+  /** `tool` starts a new project if there is none with this id. `draft` picks one of several drafts.
+   * `piece` opens one puzzle of the book whose editor has that key. */
+  Editor: { id: string; tool?: string; draft?: string; piece?: Place & { book: string } };
+  NewBook: Partial<Pick<Book, 'title' | 'price' | 'market'>> | undefined;
+  Research: undefined;
+  /** A note that is not stored yet starts empty. */
+  Note: { id: string };
+  Settings: undefined;
   PageSetup: { editor: string };
   Export: { editor: string };
 };

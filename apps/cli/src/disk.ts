@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { appendFileSync, existsSync, readFileSync, renameSync, rmSync, statSync } from 'node:fs';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { getSystemErrorMap } from 'node:util';
 import { UserError } from '@puzzle-book/engine/core/errors';
+import { refuseLargeFile } from '@puzzle-book/engine/core/largestFile';
 import type { OutputFile } from '@puzzle-book/engine/export/files';
 import { run } from './run';
-
-const LARGEST_INPUT_MB = 50;
 
 /** Puts the file's name to whatever went wrong with it, in plain words. */
 export async function concerning<Result>(
@@ -23,9 +22,14 @@ export async function concerning<Result>(
 }
 
 export function readInput(path: string): Uint8Array {
-  if (statSync(path).size > LARGEST_INPUT_MB * 2 ** 20)
-    throw new UserError(`It is over ${LARGEST_INPUT_MB} MB.`);
+  refuseLargeFile(statSync(path).size);
   return readFileSync(path);
+}
+
+/** `name` says what kind of file it is, when its own ending does not. */
+export async function readText(path: string, encoding?: string, name = path): Promise<string> {
+  const { readTextFile } = await import('@puzzle-book/engine/words/readListFile');
+  return readTextFile(readInput(path), { name, encoding }).text;
 }
 
 /** Only a file that the user names is ever replaced. */
@@ -37,11 +41,11 @@ export function unusedPdfName(stem: string): string {
 }
 
 /** No file takes its name until all are whole, so a failure leaves older files as they were. */
-export async function writeFiles(folder: string, files: readonly OutputFile[]): Promise<string[]> {
+export async function writeFiles(files: readonly OutputFile[]): Promise<string[]> {
   const targets = files.map((file) => ({
     file,
-    path: join(folder, file.name),
-    scratch: join(folder, `.${randomUUID()}.partial`),
+    path: file.name,
+    scratch: join(dirname(file.name), `.${randomUUID()}.partial`),
   }));
   const cleanUp = () => targets.forEach(({ scratch }) => rmSync(scratch, { force: true }));
   const interrupted = () => process.exit(130);

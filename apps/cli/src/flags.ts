@@ -1,11 +1,20 @@
 // The flags that every printing command shares, and the settings that they stand for.
+import { messageOf } from '@puzzle-book/engine/core/errors';
 import { LANGUAGES, type Language } from '@puzzle-book/engine/core/language';
 import { MAX_SEED } from '@puzzle-book/engine/core/random';
 import { RESOLUTIONS } from '@puzzle-book/engine/export/files';
 import { FAMILY_IDS, type FamilyId } from '@puzzle-book/engine/page/families';
 import { MARGIN_MM, type PageSetup } from '@puzzle-book/engine/page/setup';
 import { THEME_IDS, type ThemeId } from '@puzzle-book/engine/page/themes';
-import type { BasePayload } from '@puzzle-book/engine/tools/tool';
+import {
+  among,
+  changesFrom,
+  parseOption,
+  ranging,
+  typedAs,
+  type Form,
+} from '@puzzle-book/engine/tools/options';
+import type { BasePayload, Tool } from '@puzzle-book/engine/tools/tool';
 import { Command, InvalidArgumentError, Option } from 'commander';
 
 const PAGES = { a4: 'A4', letter: 'LETTER', '6x9': '6x9', '8.5x11': '8_5x11', '8x10': '8x10' } as const;
@@ -30,24 +39,65 @@ export interface MakeFlags extends PrintFlags {
   language?: Language;
 }
 
-/** Finds the value that the user typed, in any case. */
-export function oneOf<Value extends string | number>(values: readonly Value[]): (typed: string) => Value {
-  return (typed) => {
-    const found = values.find((value) => String(value) === typed.trim().toLowerCase());
-    if (found === undefined) throw new InvalidArgumentError(`Use one of: ${values.join(', ')}.`);
-    return found;
+const parser =
+  <Value>(form: Form) =>
+  (typed: string): Value => {
+    try {
+      return parseOption(form, typed) as Value;
+    } catch (error) {
+      throw new InvalidArgumentError(messageOf(error));
+    }
   };
-}
 
 export const choice = (flags: string, about: string, values: readonly (string | number)[]): Option =>
-  new Option(flags, `${about}: ${values.join(', ')}`).argParser(oneOf(values));
+  new Option(flags, `${about}: ${values.join(', ')}`).argParser(parser(among(values)));
 
-export function numberFrom(least: number, most: number, kind: 'whole number' | 'number' = 'whole number') {
-  return (typed: string): number => {
-    const value = (kind === 'number' ? /^[-+]?\d+(\.\d+)?$/ : /^[-+]?\d+$/).test(typed) ? Number(typed) : NaN;
-    if (value >= least && value <= most) return value;
-    throw new InvalidArgumentError(`Use a ${kind} from ${least} to ${most}.`);
-  };
+export const numberFrom = (least: number, most: number, kind: 'whole number' | 'number' = 'whole number') =>
+  parser<number>(ranging({ least, most }, kind === 'number'));
+
+/** Gives a command the flags of a tool's own options. */
+export function withToolFlags<Payload extends BasePayload>(command: Command, tool: Tool<Payload>): Command {
+  for (const { key, label, hint, form, get } of tool.options) {
+    const name = key.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`);
+    const about = [label, hint].filter(Boolean).join('. ');
+    const usual = `(default: ${get(tool.defaults) ?? 'auto'})`;
+    if (form.kind === 'switch') {
+      command
+        .option(`--${name}`, `${about} ${usual}`)
+        .addOption(new Option(`--no-${name}`).hideHelp(!get(tool.defaults)));
+      continue;
+    }
+    const [argument, range] =
+      form.kind === 'number'
+        ? ['<n>', `: ${form.least} to ${form.most} ${usual}`]
+        : 'values' in form
+          ? [
+              form.kind === 'several' ? '<list>' : '<choice>',
+              `: ${form.values.map(typedAs).join(', ')} ${usual}`,
+            ]
+          : form.kind === 'wording'
+            ? ['[text]', '; without a text, the standard one']
+            : ['<text>', ''];
+    // Only checked here, and read later: commander takes a parser's `null` for no value.
+    command.option(`--${name} ${argument}`, about + range, (typed: string) => {
+      parser(form)(typed);
+      return typed;
+    });
+  }
+  return command;
+}
+
+/** What those flags change in a payload. */
+export function toolSettings<Payload extends BasePayload>(
+  tool: Tool<Payload>,
+  flags: object,
+  payload: Payload,
+): Partial<Payload> {
+  const typed = flags as Partial<Record<string, string | number | boolean>>;
+  const values = tool.options.flatMap(({ key, form }) =>
+    typed[key] === undefined ? [] : [[key, parseOption(form, String(typed[key]))]],
+  );
+  return changesFrom(tool.options, Object.fromEntries(values), payload);
 }
 
 export const pageCommand = (name: string): Command =>

@@ -1,14 +1,17 @@
 #!/usr/bin/env node
 import { UserError } from '@puzzle-book/engine/core/errors';
+import { TOOLS } from '@puzzle-book/engine/tools/registry';
+import { isWordTool } from '@puzzle-book/engine/tools/wordTool';
 import { Command } from 'commander';
 import { version } from '../../../package.json';
+import { bookCommand } from './commands/book';
 import { coloringCommand } from './commands/coloring';
-import { crosswordCommand } from './commands/crossword';
 import { exportCommand } from './commands/export';
+import { packsCommand } from './commands/packs';
 import { photoEditCommand } from './commands/photo';
 import { serveCommand } from './commands/serve';
 import { sudokuCommand } from './commands/sudoku';
-import { wordSearchCommand } from './commands/wordsearch';
+import { listCommand } from './list';
 
 const program = new Command('puzzle-book')
   .description(
@@ -16,12 +19,14 @@ const program = new Command('puzzle-book')
   )
   .version(version)
   .addCommand(serveCommand, { isDefault: true })
-  .addCommand(crosswordCommand)
-  .addCommand(wordSearchCommand)
+  .addCommand(bookCommand)
   .addCommand(sudokuCommand)
   .addCommand(coloringCommand)
   .addCommand(photoEditCommand)
+  .addCommand(packsCommand)
   .addCommand(exportCommand);
+
+for (const tool of TOOLS.filter(isWordTool)) program.addCommand(listCommand(tool));
 
 try {
   await program.parseAsync();

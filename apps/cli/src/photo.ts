@@ -1,17 +1,15 @@
 // The photo of a command, and the flags that go with one.
 import { parse } from 'node:path';
 import { importPhoto } from '@puzzle-book/engine/export/importPhoto';
-import { ROTATIONS, type Framing, type Rect } from '@puzzle-book/engine/page/framing';
-import type { PicturePayload } from '@puzzle-book/engine/tools/pictureTool';
+import type { Rect } from '@puzzle-book/engine/page/framing';
+import type { PicturePayload, PictureTool } from '@puzzle-book/engine/tools/pictureTool';
 import { InvalidArgumentError, type Command } from 'commander';
 import { concerning, readInput } from './disk';
-import { choice, given, numberFrom, pageCommand, type PrintFlags } from './flags';
+import { numberFrom, pageCommand, withToolFlags, type PrintFlags } from './flags';
 import { loadSkia } from './painter';
 
 export interface PhotoFlags extends PrintFlags {
   crop?: Rect;
-  rotate?: Framing['rotation'];
-  flip?: boolean;
 }
 
 /** Reads numbers from 0 to 100 between commas, as fractions. */
@@ -30,22 +28,18 @@ function cropFrom(typed: string): Rect {
   return { x, y, w, h };
 }
 
-export const photoCommand = (name: string): Command =>
-  pageCommand(name)
+export const photoCommand = <Payload extends PicturePayload>(tool: PictureTool<Payload>): Command =>
+  withToolFlags(pageCommand(tool.keyword), tool)
     .argument('<photo>', 'a JPEG, PNG or WebP file')
-    .option('--crop <left,top,width,height>', 'in percent of the upright photo', cropFrom)
-    .addOption(choice('--rotate <degrees>', 'clockwise', ROTATIONS))
-    .option('--flip', 'mirror it left to right');
+    .option('--crop <left,top,width,height>', 'in percent of the upright photo', cropFrom);
 
-export async function loadPhoto(path: string, { crop, rotate, flip }: PhotoFlags) {
-  const { bytes, extension, size } = await concerning(path, () => importPhoto(readInput(path), loadSkia));
+export async function readPhoto(path: string) {
+  const { bytes, extension, size } = await importPhoto(readInput(path), loadSkia);
   const sourceUri = `data:image/${extension === 'jpg' ? 'jpeg' : 'png'};base64,${Buffer.from(bytes).toString('base64')}`;
-  const settings = given<Partial<PicturePayload>>({
-    sourceUri,
-    sourceSize: size,
-    crop,
-    rotation: rotate,
-    flipH: flip,
-  });
-  return { settings, stem: parse(path).name };
+  return { sourceUri, sourceSize: size };
+}
+
+export async function loadPhoto(path: string, { crop }: PhotoFlags) {
+  const source = await concerning(path, () => readPhoto(path));
+  return { settings: { ...source, crop: crop ?? null }, stem: parse(path).name };
 }

@@ -1,27 +1,23 @@
-import { UserError } from '@puzzle-book/engine/core/errors';
+import { refuseLargeFile } from '@puzzle-book/engine/core/largestFile';
 import { getDocumentAsync } from 'expo-document-picker';
 import { readUri } from './uris';
 
-export interface PickedFile {
+/** A file is read only when it is wanted, since a hundred photos would not fit in memory. */
+export interface Picked {
   name: string;
-  bytes: Uint8Array;
+  read: () => Promise<Uint8Array>;
 }
 
-const LARGEST_MB = 50;
+export const picked = (name: string, size: number, read: Picked['read']): Picked => ({
+  name,
+  async read() {
+    refuseLargeFile(size);
+    return read();
+  },
+});
 
-/** Checked before reading, since a video picked by mistake would not fit in memory. */
-export async function readPicked(
-  name: string,
-  size: number,
-  read: () => Promise<Uint8Array>,
-): Promise<PickedFile> {
-  if (size > LARGEST_MB * 2 ** 20)
-    throw new UserError(`${name} is over ${LARGEST_MB} MB, too large to open.`);
-  return { name, bytes: await read() };
-}
-
-/** A list may be of any type, because phones disagree on the type of a .csv file. */
-export async function pickFile(type = '*/*'): Promise<PickedFile | null> {
-  const [asset] = (await getDocumentAsync({ type, base64: false })).assets ?? [];
-  return asset ? readPicked(asset.name, asset.size ?? 0, () => readUri(asset.uri)) : null;
+/** A list may be of any type, because phones disagree on the type of a .csv file. Empty if the user cancels. */
+export async function pickFiles(type = '*/*', multiple = false): Promise<Picked[]> {
+  const { assets } = await getDocumentAsync({ type, multiple, base64: false });
+  return (assets ?? []).map(({ name, size = 0, uri }) => picked(name, size, () => readUri(uri)));
 }

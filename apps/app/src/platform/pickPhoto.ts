@@ -4,7 +4,7 @@ import {
   requestMediaLibraryPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
-import { readPicked, type PickedFile } from './pickFile';
+import { picked, type Picked } from './pickFile';
 import { readUri } from './uris';
 
 /** Android turns a HEIC photo into a JPEG only when it is asked for less than full quality. */
@@ -13,16 +13,17 @@ const QUALITY = 0.98;
 export const isPhotoAccessDenied = async (): Promise<boolean> =>
   (await getMediaLibraryPermissionsAsync()).status === 'denied';
 
-/** `null` if the user cancels. */
-export async function pickPhoto(): Promise<PickedFile | 'denied' | null> {
+/** Empty if the user cancels. */
+export async function pickPhotos(several: boolean): Promise<Picked[] | 'denied'> {
   if (!(await requestMediaLibraryPermissionsAsync()).granted) return 'denied';
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: 'images',
+    allowsMultipleSelection: several,
+    orderedSelection: several,
     quality: QUALITY,
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
   });
-  const [asset] = assets ?? [];
-  return asset
-    ? readPicked(asset.fileName ?? 'This photo', asset.fileSize ?? 0, () => readUri(asset.uri))
-    : null;
+  return (assets ?? []).map(({ fileName, fileSize = 0, uri }) =>
+    picked(fileName ?? 'A photo', fileSize, () => readUri(uri)),
+  );
 }

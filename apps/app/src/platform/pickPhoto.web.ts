@@ -1,5 +1,5 @@
-import { pickFile, type PickedFile } from './pickFile';
+import { pickFiles, type Picked } from './pickFile';
 
 export const isPhotoAccessDenied = async (): Promise<boolean> => false;
 
-export const pickPhoto = (): Promise<PickedFile | 'denied' | null> => pickFile('image/*');
+export const pickPhotos = (several: boolean): Promise<Picked[] | 'denied'> => pickFiles('image/*', several);

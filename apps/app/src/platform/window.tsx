@@ -3,11 +3,11 @@ import type { Scheduler } from '@puzzle-book/engine/core/job';
 import type { LinkingOptions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { Routes } from '../routes';
-import type { PickedFile } from './pickFile';
+import type { Picked } from './pickFile';
 
 export type Shortcuts = Record<'save' | 'undo' | 'redo', () => void>;
 
-export type OnDrop = (file: Promise<PickedFile>) => void;
+export type OnDrop = (files: Picked[]) => void;
 
 export interface ModalLayerProps {
   label: string;
@@ -24,7 +24,7 @@ export const scheduler: Scheduler = {
 
 export const useShortcuts: (shortcuts: Shortcuts | null) => void = () => undefined;
 
-export const useDroppedFile: (onDrop: OnDrop | null) => void = () => undefined;
+export const useDroppedFiles: (onDrop: OnDrop | null) => void = () => undefined;
 
 /** Asks before the tab closes while `atRisk` says that work would be lost. */
 export const useCloseGuard: (atRisk: () => boolean) => void = () => undefined;

@@ -3,8 +3,10 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Modal } from 'react-native';
 import type { Routes } from '../routes';
-import { readPicked } from './pickFile';
+import { picked } from './pickFile';
 import type { ModalLayerProps, OnDrop, Shortcuts } from './window';
+
+const PLAIN_SCREENS = ['ToolPicker', 'NewBook', 'Research', 'Settings'];
 
 /** The screen is in the query, not the path, so that a reload works on any static host. */
 export const linking: LinkingOptions<Routes> | undefined = {
@@ -15,17 +17,18 @@ export const linking: LinkingOptions<Routes> | undefined = {
       Routes['Editor'] | undefined;
     const top = routes[routes.length - 1].name;
     if (editor) query.set('project', editor.id);
-    if (editor?.tool) query.set('tool', editor.tool);
+    if (editor?.tool && !editor.piece) query.set('tool', editor.tool);
     if (top !== 'Home' && top !== 'Editor') query.set('screen', top);
     return location.pathname + (query.size > 0 ? `?${query}` : '');
   },
   getStateFromPath(path) {
     const query = new URLSearchParams(path.split('?')[1]);
     const id = query.get('project');
+    const screen = query.get('screen') ?? '';
     const above = id
       ? [{ name: 'Editor', params: { id, tool: query.get('tool') ?? undefined } }]
-      : query.get('screen') === 'ToolPicker'
-        ? [{ name: 'ToolPicker' }]
+      : PLAIN_SCREENS.includes(screen)
+        ? [{ name: screen }]
         : [];
     return { routes: [{ name: 'Home' }, ...above] };
   },
@@ -69,13 +72,15 @@ export function useShortcuts(shortcuts: Shortcuts | null): void {
   });
 }
 
-export function useDroppedFile(onDrop: OnDrop | null): void {
+export function useDroppedFiles(onDrop: OnDrop | null): void {
   useWindowEvent('dragover', (event) => event.preventDefault());
   useWindowEvent('drop', (event) => {
-    const file = event.dataTransfer?.files[0];
-    if (!file) return;
+    const files = Array.from(event.dataTransfer?.files ?? []);
+    if (files.length === 0) return;
     event.preventDefault();
-    onDrop?.(readPicked(file.name, file.size, async () => new Uint8Array(await file.arrayBuffer())));
+    onDrop?.(
+      files.map((file) => picked(file.name, file.size, async () => new Uint8Array(await file.arrayBuffer()))),
+    );
   });
 }
 

@@ -1,10 +1,10 @@
 import { useEffect, type ComponentType } from 'react';
 import type { ScreenProps } from '../routes';
 import { openSessions } from '../session/open';
-import type { Session } from '../session/session';
+import type { AnySession } from '../session/session';
 
 export interface SheetProps {
-  session: Session;
+  session: AnySession;
   onClose: () => void;
 }
 

@@ -1,15 +1,17 @@
 import { UserError } from '@puzzle-book/engine/core/errors';
 import { idField } from '@puzzle-book/engine/library/format';
-import { newProject, photosIn } from '@puzzle-book/engine/library/project';
+import { isBook, newProject, photosIn } from '@puzzle-book/engine/library/project';
 import { findTool } from '@puzzle-book/engine/tools/registry';
+import { openPiece } from '../book/openPiece';
+import { isBookSession } from '../book/workshop';
 import { library } from '../library';
 import { host } from '../platform/host';
 import { loadPrintShop } from '../printShop';
 import type { Routes } from '../routes';
-import { createSession, type Opening, type Session } from './session';
+import { createSession, type AnySession, type Opening } from './session';
 
 /** By the key of the editor's route, so that its sheets find it. */
-export const openSessions = new Map<string, Session>();
+export const openSessions = new Map<string, AnySession>();
 
 async function find({ id, tool: toolId, draft: draftId }: Routes['Editor']): Promise<Opening> {
   const drafts = (await library.listDrafts()).filter(({ project }) => project.id === id);
@@ -23,17 +25,16 @@ async function find({ id, tool: toolId, draft: draftId }: Routes['Editor']): Pro
   return { project: newProject(tool, id, host.now()), base: 0 };
 }
 
-/** A project opens with its unsaved changes, if it has any. */
-export async function openSession(route: Routes['Editor']): Promise<Session> {
-  const session = createSession(...(await Promise.all([find(route), loadPrintShop()])));
-  for (const uri of photosIn(session.project())) {
-    const bytes = await library.readPhoto(uri);
-    try {
-      if (bytes) session.holdPhoto(uri, bytes);
-    } catch (error) {
-      // A damaged photo is as good as a missing one, and the editor asks for it again.
-      if (!(error instanceof UserError)) throw error;
-    }
-  }
+async function create(route: Routes['Editor']): Promise<AnySession> {
+  if (!route.piece) return createSession(...(await Promise.all([find(route), loadPrintShop()])));
+  const owner = openSessions.get(route.piece.book);
+  if (!owner || !isBookSession(owner)) throw new UserError('Its book is no longer open.');
+  return openPiece(owner, route.piece);
+}
+
+/** A project opens with its unsaved changes, if it has any. A book fetches each photo only when it needs it. */
+export async function openSession(route: Routes['Editor']): Promise<AnySession> {
+  const session = await create(route);
+  await session.fetchPhotos(isBook(session.project()) ? [] : photosIn(session.project()));
   return session;
 }

@@ -2,18 +2,21 @@ import { Cancelled, UserError } from '@puzzle-book/engine/core/errors';
 import { pageToPng } from '@puzzle-book/engine/export/png';
 import { copyName, SaveConflict } from '@puzzle-book/engine/library/projects';
 import { problemsOf } from '@puzzle-book/engine/tools/validation';
+import { isBookSession, workshopOf } from '../book/workshop';
 import { library } from '../library';
 import { host } from '../platform/host';
 import type { Ask } from '../ui/Dialog';
 import { startHistory } from './history';
 import { previewOf } from './pages';
-import { isDirty, type Session } from './session';
+import { isDirty, type AnySession, type Session } from './session';
 
 const THUMBNAIL_DPI = 24;
 
-async function store(session: Session, base: number): Promise<void> {
+async function store(session: AnySession, base: number): Promise<void> {
   const project = session.project();
-  const [page] = previewOf(session, project).pages;
+  const page = isBookSession(session)
+    ? workshopOf(session).store.getState().proof?.cover.front
+    : previewOf(session as Session, project).pages.at(0);
   const thumbnail = page ? pageToPng(page, THUMBNAIL_DPI, session.shop.painter) : null;
   const { revision } = await library.saveProject(project, base, thumbnail);
   // The next change starts a new undo step, so that Undo can return to what was saved.
@@ -24,7 +27,7 @@ async function store(session: Session, base: number): Promise<void> {
 }
 
 /** Throws `Cancelled` if the user backs out of a conflict. Whatever fails, the draft stays. */
-export async function saveSession(session: Session, ask: Ask): Promise<void> {
+export async function saveSession(session: AnySession, ask: Ask): Promise<void> {
   const state = session.store.getState();
   if (state.base > 0 && !isDirty(state) && (await library.loadProject(session.project().id))) return;
   const problem = problemsOf(session.tool, session.project().payload).find(({ unfinished }) => !unfinished);

@@ -1,15 +1,17 @@
 // One open project: its changes, undo, draft and saving. The editor and its sheets share it.
 import { messageOf } from '@puzzle-book/engine/core/errors';
 import type { DraftKey } from '@puzzle-book/engine/library/drafts';
+import { kindOf } from '@puzzle-book/engine/library/kinds';
 import { automaticName, photosIn, type Project } from '@puzzle-book/engine/library/project';
 import type { PageSetup } from '@puzzle-book/engine/page/setup';
 import { withSettings } from '@puzzle-book/engine/tools/make';
-import { toolOf } from '@puzzle-book/engine/tools/registry';
-import type { BasePayload, Tool } from '@puzzle-book/engine/tools/tool';
+import type { BasePayload, Kind, Tool } from '@puzzle-book/engine/tools/tool';
+import { dequal } from 'dequal/lite';
 import { createStore, type StoreApi } from 'zustand';
 import type { PrintShop } from '../printShop';
 import { createDraftKeeper } from './draftKeeper';
 import { record, redo, startHistory, undo, type History } from './history';
+import { borrowPhotos } from './photos';
 
 export interface SessionState<Payload extends BasePayload> {
   history: History<Project<Payload>>;
@@ -28,27 +30,35 @@ export interface Opening {
   project: Project;
   base: number;
   draft?: { key: DraftKey; typed: string };
+  /** The book that this is a puzzle of, which does the keeping. */
+  owner?: Pick<Session, 'drafts'>;
 }
 
 export const isDirty = ({ history, clean, typed }: SessionState<BasePayload>): boolean =>
   history.present !== clean || typed.trim() !== '';
 
 /** The members are methods so that a session of any tool can be passed as a plain `Session`. */
-export interface Session<Payload extends BasePayload = BasePayload> {
-  tool: Tool<Payload>;
+export interface Session<
+  Payload extends BasePayload = BasePayload,
+  Of extends Kind<Payload> = Tool<Payload>,
+> {
+  tool: Of;
+  isInBook: boolean;
   shop: PrintShop;
   store: Omit<StoreApi<SessionState<Payload>>, 'setState'>;
   drafts: ReturnType<typeof createDraftKeeper>;
   project(): Project<Payload>;
   update(state: Partial<SessionState<Payload>>): void;
   setPayload(payload: Payload): void;
+  /** For work that follows from the last change, and so is no step of Undo. */
+  amend(payload: Payload): void;
   /** `field` makes one undo step of a run of typing. */
   set(settings: Partial<Payload>, field?: string): void;
   setPage(settings: Partial<PageSetup>, field?: string): void;
   /** Ends a run of changes to one field, such as a drag, so that the next is a new step of Undo. */
   endStep(): void;
-  /** Keeps a photo at hand until `close`, since Undo may return to it. */
-  holdPhoto(uri: string, bytes: Uint8Array): void;
+  /** Keeps photos at hand until `close`, since Undo may return to them. */
+  fetchPhotos(uris: readonly string[]): Promise<void>;
   lacksPhoto(): boolean;
   close(): void;
   undo(): void;
@@ -56,39 +66,40 @@ export interface Session<Payload extends BasePayload = BasePayload> {
   discard(): Promise<void>;
 }
 
-export function createSession<Payload extends BasePayload>(
-  { base, draft, ...opening }: Opening,
-  shop: PrintShop,
-): Session<Payload> {
-  const opened = opening.project as Project<Payload>;
-  const tool = toolOf(opened) as Tool<Payload>;
-  const store = createStore<SessionState<Payload>>(() => ({
+export type AnySession = Session<BasePayload, Kind>;
+
+export function createSession({ project: opened, base, draft, owner }: Opening, shop: PrintShop): AnySession {
+  const tool = kindOf(opened);
+  const store = createStore<SessionState<BasePayload>>(() => ({
     history: startHistory(opened),
     clean: draft ? null : opened,
     base,
     typed: draft?.typed ?? '',
     lastList: null,
   }));
-  const drafts = createDraftKeeper(draft?.key ?? null, (error) =>
-    store.setState({ draftFault: error === undefined ? undefined : messageOf(error) }),
-  );
+  const drafts =
+    owner?.drafts ??
+    createDraftKeeper(draft?.key ?? null, (error) =>
+      store.setState({ draftFault: error === undefined ? undefined : messageOf(error) }),
+    );
+  const fetched = new Set<string>();
   const releases: (() => void)[] = [];
   const { darkroom } = shop.painter;
   const project = () => store.getState().history.present;
 
-  function update(state: Partial<SessionState<Payload>>) {
+  function update(state: Partial<SessionState<BasePayload>>) {
     store.setState(state);
     const now = store.getState();
-    drafts.keep(isDirty(now) ? { project: project(), base: now.base, typed: now.typed } : null);
+    if (!owner) drafts.keep(isDirty(now) ? { project: project(), base: now.base, typed: now.typed } : null);
   }
 
-  function change(changed: Partial<Project<Payload>>, field?: string) {
+  function change(changed: Partial<Project<BasePayload>>, field?: string) {
     const next = { ...project(), ...changed };
-    if (JSON.stringify(next) === JSON.stringify(project())) return;
+    if (dequal(next, project())) return;
     update({ history: record(store.getState().history, next, field) });
   }
 
-  function setPayload(payload: Payload, field?: string) {
+  function setPayload(payload: BasePayload, field?: string) {
     const { name, payload: before } = project();
     change(
       { payload, name: name === automaticName(tool, before) ? automaticName(tool, payload) : name },
@@ -98,16 +109,26 @@ export function createSession<Payload extends BasePayload>(
 
   return {
     tool,
+    isInBook: owner !== undefined,
     shop,
     store,
     drafts,
     project,
     update,
     setPayload,
+    amend(payload) {
+      const { history } = store.getState();
+      if (payload !== project().payload)
+        update({ history: { ...history, present: { ...project(), payload } } });
+    },
     set: (settings, field) => setPayload(withSettings(tool, project().payload, settings), field),
     setPage: (settings, field) => change({ pageSetup: { ...project().pageSetup, ...settings } }, field),
     endStep: () => store.setState({ history: { ...store.getState().history, field: undefined } }),
-    holdPhoto: (uri, bytes) => void releases.push(darkroom.hold(uri, bytes)),
+    async fetchPhotos(uris) {
+      const wanted = uris.filter((uri) => !fetched.has(uri));
+      for (const uri of wanted) fetched.add(uri);
+      releases.push(await borrowPhotos(wanted, darkroom));
+    },
     lacksPhoto: () => !photosIn(project()).every(darkroom.has),
     close: () => releases.splice(0).forEach((release) => release()),
     undo: () => update({ history: undo(store.getState().history) }),

@@ -34,6 +34,8 @@ export interface Tab<Payload extends BasePayload> {
 /** What the app adds to one of the engine's tools. */
 export interface ToolFront<Payload extends BasePayload = BasePayload> {
   tool: Tool<Payload>;
+  /** It is listed under “More puzzles”. */
+  isExtra?: boolean;
   blurb: string;
   icon: string;
   colors: { ink: string; wash: string };

@@ -3,21 +3,23 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal } from 'react-native';
 import { Button } from './Button';
 import { Column, Row, useCardStyle } from './layout';
-import { Scrim, Scroller } from './Screen';
+import { Footer, Scrim, Scroller } from './Screen';
 import { Text } from './Text';
 
 export const ANY_ORIENTATION = ['portrait' as const, 'landscape' as const];
 
-/** Escape, Android's Back button and a tap outside all call `onClose`. */
-export function Dialog({
-  title,
-  onClose,
-  children,
-}: {
+interface Props {
   title: string;
+  /** Keeps its height while its content changes. */
+  tall?: boolean;
+  /** Stays in view under what scrolls. */
+  footer?: ReactNode;
+  /** Escape, Android's Back button and a tap outside all call it. */
   onClose: () => void;
   children: ReactNode;
-}) {
+}
+
+export function Dialog({ title, tall, footer, onClose, children }: Props) {
   return (
     <Modal transparent aria-label={title} supportedOrientations={ANY_ORIENTATION} onRequestClose={onClose}>
       <KeyboardAvoidingView
@@ -25,13 +27,21 @@ export function Dialog({
         style={{ flex: 1, alignItems: 'center', justifyContent: 'center' }}
       >
         <Scrim onPress={onClose} />
-        <Column style={[useCardStyle(), { width: '90%', maxWidth: 440, maxHeight: '85%', padding: 4 }]}>
+        <Column
+          style={[
+            useCardStyle(),
+            { width: '90%', maxWidth: 440, maxHeight: '85%', padding: 4 },
+            tall && { height: '85%', maxWidth: 560 },
+          ]}
+          gap={0}
+        >
           <Scroller>
             <Text role="heading" size="title">
               {title}
             </Text>
             {children}
           </Scroller>
+          {footer ? <Footer>{footer}</Footer> : null}
         </Column>
       </KeyboardAvoidingView>
     </Modal>

@@ -50,6 +50,21 @@ export function Scroller({ ref, children }: { ref?: Ref<ScrollerHandle>; childre
   );
 }
 
+export function Footer({ children }: { children: ReactNode }) {
+  return (
+    <Column
+      style={{
+        paddingHorizontal: 16,
+        paddingVertical: 12,
+        borderTopWidth: 1,
+        borderColor: usePalette().hairline,
+      }}
+    >
+      {children}
+    </Column>
+  );
+}
+
 export function Scrim({ onPress }: { onPress: () => void }) {
   const backgroundColor = usePalette().scrim;
   return (
@@ -71,7 +86,7 @@ interface SheetProps {
 
 /** A modal screen: from the bottom on a phone, and at the side of a wide window, so the page stays in view. */
 export function Sheet({ title, onClose, footer, children }: SheetProps) {
-  const { background, hairline } = usePalette();
+  const { background } = usePalette();
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
   const place = wide
@@ -89,9 +104,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
             <IconButton icon={mdiClose} label="Close" onPress={onClose} />
           </Row>
           <Scroller>{children}</Scroller>
-          <Column style={{ padding: 16, paddingVertical: 12, borderTopWidth: 1, borderColor: hairline }}>
-            {footer}
-          </Column>
+          <Footer>{footer}</Footer>
         </Column>
       </KeyboardAvoidingView>
     </ModalLayer>

@@ -37,7 +37,7 @@ export function Stepper({
   const shown = typed?.value === value ? typed : { text: String(value), fault: undefined };
 
   function type(text: string) {
-    const number = Number(text.replace(',', '.'));
+    const number = text.trim() === '' ? NaN : Number(text.replace(',', '.'));
     const inRange = Number.isInteger(number) && number >= least && number <= most;
     const fault = faultOf
       ? faultOf(number)
@@ -56,7 +56,7 @@ export function Stepper({
           icon={mdiMinus}
           label={steps[0]}
           disabled={value <= least}
-          onPress={() => type(String(Math.ceil(value) - 1))}
+          onPress={() => type(String(Math.max(least, Number((value - 1).toFixed(2)))))}
         />
         <Input
           label={label}
@@ -71,7 +71,7 @@ export function Stepper({
           icon={mdiPlus}
           label={steps[1]}
           disabled={value >= most}
-          onPress={() => type(String(Math.floor(value) + 1))}
+          onPress={() => type(String(Math.min(most, Number((value + 1).toFixed(2)))))}
         />
       </Row>
     </Labeled>

@@ -5,14 +5,19 @@ import { scheduler } from '../platform/window';
 
 export type RunJob = <Result>(job: Job<Result>) => Promise<Result>;
 
+export type Task = ReturnType<typeof useTask>;
+
+type Work = (run: RunJob) => Promise<unknown>;
+
 /** One piece of work at a time, so that a double tap does it once. Leaving the screen cancels its jobs. */
 export function useTask() {
   const running = useRef<AbortController | null>(null);
+  const next = useRef<Work>(null);
   const [done, setDone] = useState<number | null>(null);
   const [fault, setFault] = useState<string>();
   useEffect(() => () => running.current?.abort(), []);
 
-  async function start(work: (run: RunJob) => Promise<unknown>): Promise<void> {
+  async function start(work: Work): Promise<void> {
     if (running.current) return;
     const { signal } = (running.current = new AbortController());
     setFault(undefined);
@@ -25,10 +30,15 @@ export function useTask() {
       running.current = null;
       setDone(null);
     }
+    const waiting = next.current;
+    next.current = null;
+    if (waiting) await start(waiting);
   }
 
   return {
-    start: (work: Parameters<typeof start>[0]) => void start(work),
+    start: (work: Work) => void start(work),
+    /** For what must not be dropped, such as Save: if other work is running, this follows it. */
+    startNext: (work: Work) => void (running.current ? (next.current = work) : start(work)),
     cancel: () => running.current?.abort(),
     /** From 0 to 1, or `null` when idle. */
     done,

@@ -1,21 +1,13 @@
 import { enhancement } from '@puzzle-book/engine/tools/photo/tone';
-import {
-  DEFAULTS,
-  FILTERS,
-  NEW_TEXT,
-  RANGES,
-  TEXT_SIZE,
-  type Adjustments,
-  type PhotoPayload,
-} from '@puzzle-book/engine/tools/photo/settings';
+import { DEFAULTS, NEW_TEXT, TEXT_SIZE, type PhotoPayload } from '@puzzle-book/engine/tools/photo/settings';
 import { photoTool } from '@puzzle-book/engine/tools/photo/tool';
 import { InvalidArgumentError } from 'commander';
 import { makeAndDeliver } from '../deliver';
-import { choice, given, numberFrom } from '../flags';
+import { given, numberFrom } from '../flags';
 import { painterFor } from '../painter';
 import { loadPhoto, percentages, photoCommand, type PhotoFlags } from '../photo';
 
-interface Flags extends PhotoFlags, Partial<Adjustments> {
+interface Flags extends PhotoFlags {
   autoEnhance?: boolean;
   text?: string;
   textAt?: number[];
@@ -28,23 +20,15 @@ function colorFrom(typed: string): string {
   return `#${typed.slice(-6).toLowerCase()}`;
 }
 
-export const photoEditCommand = photoCommand('photo').description(
-  'crop, adjust and letter a photo, and lay it on a page',
-);
-
-for (const [name, { least, most }] of Object.entries(RANGES)) {
-  photoEditCommand.option(`--${name} <n>`, `from ${least} to ${most}`, numberFrom(least, most));
-}
-
-photoEditCommand
-  .addOption(choice('--filter <name>', 'instead of its colors', FILTERS))
+export const photoEditCommand = photoCommand(photoTool)
+  .description('crop, adjust and letter a photo, and lay it on a page')
   .option('--auto-enhance', 'choose the four numbers above, except those that are given')
   .option('--text <words>', 'written on the photo, in --font')
   .option('--text-at <left,top>', 'its middle, in percent', percentages(2))
   .option('--text-size <n>', 'in percent of the shorter side', numberFrom(TEXT_SIZE.least, TEXT_SIZE.most))
   .option('--text-color <hex>', 'such as ffcc00', colorFrom)
   .action(async (path: string, flags: Flags) => {
-    const { brightness, contrast, saturation, sharpen, filter, text, font } = flags;
+    const { text, font } = flags;
     const { settings, stem } = await loadPhoto(path, flags);
     const source: PhotoPayload = { ...DEFAULTS, ...settings };
     const enhanced =
@@ -53,8 +37,7 @@ photoEditCommand
     const texts = text
       ? [{ ...NEW_TEXT, text, ...given({ x, y, size: flags.textSize, color: flags.textColor, font }) }]
       : [];
-    const chosen = given({ brightness, contrast, saturation, sharpen, filter });
-    await makeAndDeliver(photoTool, { ...settings, ...enhanced, ...chosen, texts }, flags, {
+    await makeAndDeliver(photoTool, { ...settings, ...enhanced, texts }, flags, {
       stem,
       locate: (problem) => (problem.path.startsWith('texts') ? '--text' : undefined),
     });

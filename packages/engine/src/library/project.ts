@@ -1,8 +1,10 @@
+import { bookKind, type Book } from '../book/book';
 import { object, string } from 'yup';
 import { DEFAULT_PAGE_SETUP, pageSetupSchema, type PageSetup } from '../page/setup';
-import { findTool, toolOf } from '../tools/registry';
-import type { BasePayload, Tool } from '../tools/tool';
+import { findTool } from '../tools/registry';
+import type { BasePayload, Kind } from '../tools/tool';
 import { checked, decodeRecord, idField, timeField, TooNew } from './format';
+import { findKind, kindOf } from './kinds';
 
 export interface Project<Payload extends BasePayload = BasePayload> {
   id: string;
@@ -45,10 +47,15 @@ export const shortened = (text: string, length = LONGEST_NAME): string =>
     .trim();
 
 /** A project goes by its title until the user renames it. */
-export const automaticName = (tool: Tool, payload: BasePayload): string =>
+export const automaticName = (tool: Kind, payload: BasePayload): string =>
   shortened(payload.title) || tool.name;
 
-export function newProject(tool: Tool, id: string, now: string, payload = tool.defaults): Project {
+export function newProject<Payload extends BasePayload>(
+  tool: Kind<Payload>,
+  id: string,
+  now: string,
+  payload = tool.defaults,
+): Project<Payload> {
   return {
     id,
     name: automaticName(tool, payload),
@@ -61,13 +68,17 @@ export function newProject(tool: Tool, id: string, now: string, payload = tool.d
   };
 }
 
-export const photosIn = (project: Project): string[] => toolOf(project).photos?.(project.payload) ?? [];
+export const isBook = (project: Project): project is Project<Book> => project.tool === bookKind.id;
+
+export const photosIn = (project: Project): string[] => kindOf(project).photos?.(project.payload) ?? [];
 
 export function checkedProject(record: unknown): Project {
   const project = checked<Project>(projectSchema, record);
-  const tool = findTool(project.tool);
+  const tool = findKind(project.tool);
   if (!tool) throw new TooNew();
   checked(tool.schema, project.payload);
+  if (isBook(project) && !project.payload.sections.every((section) => findTool(section.tool)))
+    throw new TooNew();
   return project;
 }
 

@@ -1,12 +1,11 @@
 // Dragging a crop. `shape` is a width over a height, both as fractions of the picture's.
+import { clamp } from '../core/clamp';
 import type { Rect } from './framing';
 
 /** Which side is held on each axis: -1, 1, or 0 for neither. With neither on both, the crop is moved. */
 export type Handle = [x: number, y: number];
 
 export const SMALLEST_CROP = 0.05;
-
-const clamp = (least: number, value: number, most: number) => Math.max(least, Math.min(most, value));
 
 /** The largest crop of a shape, as near the middle of `around` as it can be. */
 export function largestCrop(shape: number, around: Rect): Rect {

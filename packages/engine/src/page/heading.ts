@@ -1,3 +1,4 @@
+import { clamp } from '../core/clamp';
 import type { Part } from './block';
 import { group, type Item, type Size } from './model';
 import { HAIRLINE, line, stroked } from './shapes';
@@ -15,8 +16,6 @@ export interface HeadingText {
 const LEADING = 1.3;
 /** Where the baseline sits in a line, leaving room for accents on capitals. */
 const BASELINE = 1.02;
-
-const clamp = (least: number, value: number, most: number) => Math.max(least, Math.min(most, value));
 
 function drawNameLine(style: Style, text: TextStyle, width: number, baseline: number): Item[] {
   const blank = (label: string, from: number, to: number) => [
@@ -64,7 +63,12 @@ export function heading(text: HeadingText, area: Size, style: Style): Part {
     height += bodySize * 1.6 + unit * 2;
   }
   if (text.eyebrow) {
-    addLines(text.eyebrow.toUpperCase(), { ...body, size: Math.min(12, bodySize), tracking: 0.14 });
+    addLines(text.eyebrow.toUpperCase(), {
+      ...body,
+      size: Math.min(12, bodySize),
+      tracking: 0.14,
+      minor: true,
+    });
   }
   if (text.title) {
     const title = capitals ? text.title.toUpperCase() : text.title;

@@ -7,6 +7,7 @@ import type { FramedPhoto } from './framing';
 export type Color = string;
 
 export const BLACK: Color = '#000000';
+export const WHITE: Color = '#ffffff';
 
 export interface Size {
   width: number;
@@ -33,6 +34,8 @@ export interface PathItem {
   path: Path;
   fill?: Color;
   stroke?: Stroke;
+  /** It points out an answer, and a cover may color it. */
+  highlight?: boolean;
 }
 
 /** Glyphs of one face on one baseline. Each glyph carries the text that it stands for. */
@@ -46,6 +49,8 @@ export interface TextItem {
   glyphs: Glyph[];
   /** Each glyph's distance from `x`, in ems. */
   offsets: number[];
+  /** A number or a label, which large print need not enlarge. */
+  minor?: boolean;
 }
 
 /** A stored photo, from the origin of its group. */

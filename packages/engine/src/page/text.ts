@@ -9,6 +9,7 @@ export interface TextStyle {
   color?: Color;
   /** Extra space between letters, in ems. */
   tracking?: number;
+  minor?: boolean;
 }
 
 export type Align = 'left' | 'center' | 'right';
@@ -73,7 +74,7 @@ export function drawText(
   y: number,
   align: Align = 'left',
 ): TextItem[] {
-  const { size, color = BLACK, tracking = 0 } = style;
+  const { size, color = BLACK, tracking = 0, minor } = style;
   const left = align === 'left' ? x : x - measure(text, style) * ALIGN_SHARE[align];
   const runs: TextItem[] = [];
   let run: TextItem | undefined;
@@ -83,7 +84,9 @@ export function drawText(
     for (let at = 0; at < glyphs.length; at++) {
       const baseline = y - rises[at] * size;
       if (run?.face !== face || run.y !== baseline) {
-        runs.push((run = { kind: 'text', face, size, color, x: left, y: baseline, glyphs: [], offsets: [] }));
+        runs.push(
+          (run = { kind: 'text', face, size, color, x: left, y: baseline, glyphs: [], offsets: [], minor }),
+        );
       }
       run.glyphs.push(glyphs[at]);
       run.offsets.push(pen + offsets[at] + at * tracking);

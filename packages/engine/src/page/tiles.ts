@@ -25,8 +25,8 @@ function bestGrid(perPage: number, area: Size, gap: number, captionHeight: numbe
 
 export function tile(tiles: readonly Tile[], perPage: number, area: Size, style: Style): Part | null {
   const size = perPage > 6 ? 8 : style.largePrint ? 12 : 10;
-  const label = { face: style.bold, size };
-  const note = { face: style.regular, size };
+  const label = { face: style.bold, size, minor: true };
+  const note = { face: style.regular, size, minor: true };
   const captionHeight = size * 1.7;
   const gap = Math.max(10, Math.min(area.width, area.height) / (perPage > 6 ? 36 : 22));
   const cell = bestGrid(perPage, area, gap, captionHeight);

@@ -1,11 +1,12 @@
 // The only ways from settings to a puzzle, and from a puzzle to pages. Both pass through the tool's check.
+import { dequal } from 'dequal/lite';
 import { UserError } from '../core/errors';
 import { step, type Job } from '../core/job';
 import type { Fonts } from '../page/fonts';
 import { paginate, type Pagination } from '../page/paginate';
 import type { PageSetup } from '../page/setup';
 import { createStyle } from '../page/style';
-import type { BasePayload, Lens, Tool } from './tool';
+import type { BasePayload, Kind, Lens, Tool } from './tool';
 import { problemsOf } from './validation';
 
 /** An editor's batch stops after this long, and keeps what it has. */
@@ -49,12 +50,12 @@ export const makePuzzle = <Payload extends BasePayload>(
   lens?: Lens,
 ): Job<Payload> => finishPuzzle(tool, { ...payload, ...tool.blank }, { lens });
 
-export const sameRecipe = <Payload extends BasePayload>(tool: Tool<Payload>, one: Payload, other: Payload) =>
-  JSON.stringify(tool.recipe(one)) === JSON.stringify(tool.recipe(other));
+export const sameRecipe = <Payload extends BasePayload>(tool: Kind<Payload>, one: Payload, other: Payload) =>
+  dequal(tool.recipe(one), tool.recipe(other));
 
 /** The payload with these settings. Its puzzle stays unless it was made from one of them. */
 export function withSettings<Payload extends BasePayload>(
-  tool: Tool<Payload>,
+  tool: Kind<Payload>,
   payload: Payload,
   settings: Partial<Payload>,
 ): Payload {

@@ -14,7 +14,8 @@ import { heading } from '../page/heading';
 import { group, type Item, type Size } from '../page/model';
 import type { Style } from '../page/style';
 import { tidyText } from '../words/entries';
-import type { BasePayload, Tool } from './tool';
+import { among, option, SWITCH, type Option } from './options';
+import type { BasePayload, Kind, Tool } from './tool';
 import { BASE_DEFAULTS, BASE_FIELDS, rule, titleRule } from './validation';
 
 export interface PicturePayload extends BasePayload, Framing {
@@ -28,7 +29,7 @@ export interface PictureTool<Payload extends PicturePayload = PicturePayload> ex
   placedOnPhoto: Partial<Payload>;
 }
 
-export const isPictureTool = (tool: Tool): tool is PictureTool => 'placedOnPhoto' in tool;
+export const isPictureTool = (tool: Kind): tool is PictureTool => 'placedOnPhoto' in tool;
 
 export const PICTURE_DEFAULTS: PicturePayload = {
   ...BASE_DEFAULTS,
@@ -77,6 +78,20 @@ export const photoOf = ({
 }: PicturePayload): FramedPhoto | null =>
   sourceUri === null ? null : { sourceUri, sourceSize, crop, rotation, flipH };
 
+export const framingOptions = <Payload extends PicturePayload>(): Option<Payload>[] => [
+  option('rotate', 'Rotate', among(ROTATIONS), {
+    scope: 'rare',
+    hint: 'Degrees clockwise',
+    get: ({ rotation }) => rotation,
+    set: (rotation) => ({ rotation }) as Partial<Payload>,
+  }),
+  option('flip', 'Mirror left to right', SWITCH, {
+    scope: 'rare',
+    get: ({ flipH }) => flipH,
+    set: (flipH) => ({ flipH }) as Partial<Payload>,
+  }),
+];
+
 export const photosOf = ({ sourceUri }: PicturePayload): string[] => (sourceUri ? [sourceUri] : []);
 
 /** One page: the picture as large as it goes, in the middle, under its caption. `rim` is kept clear round it. */
@@ -88,7 +103,7 @@ export function picturePage(
 ): Printout {
   const puzzle = (area: Size) => {
     const caption = heading(
-      { eyebrow: '', title: tidyText(payload.title), instructions: '', nameLine: payload.nameLine },
+      { eyebrow: '', title: tidyText(payload.title), instructions: '', nameLine: false },
       area,
       style,
     );

@@ -4,6 +4,7 @@ import type { Printout } from '../page/block';
 import type { FramedPhoto } from '../page/framing';
 import type { Page, Size } from '../page/model';
 import type { Style, StyleSettings } from '../page/style';
+import type { Option } from './options';
 
 /** What every payload holds. A tool adds its own settings, and the fields of its finished puzzle. */
 export interface BasePayload extends StyleSettings {
@@ -29,27 +30,50 @@ export interface Lens {
 }
 
 /**
- * One kind of puzzle or picture. Undo, saving, pagination, solutions and export are written once, against this.
- * The members are methods so that a registry can hold tools of different payloads.
+ * What a project can be: one of the tools, or a book. Undo, drafts and saving are written once, against this.
+ * The members are methods so that a registry can hold kinds of different payloads.
  */
-export interface Tool<Payload extends BasePayload = BasePayload> {
+export interface Kind<Payload extends BasePayload = BasePayload> {
   /** Stored in projects. */
   id: string;
   name: string;
   defaults: Payload;
-  /** Settings for "Try an example". */
-  example: Partial<Payload>;
   /** The puzzle's fields as they are before it is generated. */
   blank: Partial<Payload>;
   /** The only validation: the shape of a payload, and the tests made with `rule`. */
   schema: Schema;
   /** The settings that the puzzle is made from, the seed aside. A change to them clears the puzzle. */
   recipe(payload: Payload): unknown;
+  /** The stored photos that a payload names. With `printed`, only those that its pages show. */
+  photos?(payload: Payload, printed?: boolean): string[];
+}
+
+/** What a book needs of a tool. It keeps each puzzle as a payload of its own. */
+export interface InBooks<Payload> {
+  /** Of a section, in the payload's language. */
+  heading(payload: Payload): string;
+  /** May be empty. */
+  howToPlay(payload: Payload): string;
+  /** For a tool that needs no input: the settings of one puzzle out of `count`. */
+  nth?(payload: Payload, at: number, count: number): Partial<Payload>;
+  /** For a tool whose payload can hold several puzzles: one for each. */
+  singles?(payload: Payload): Payload[];
+}
+
+/** One kind of puzzle or picture. Pagination, solutions, export and books are written once, against this. */
+export interface Tool<Payload extends BasePayload = BasePayload> extends Kind<Payload> {
+  /** Its command, and its name in a recipe. */
+  keyword: string;
+  /** Settings for "Try an example". */
+  example: Partial<Payload>;
+  /** Its own settings, beside those that every tool has. */
+  options: Option<Payload>[];
+  inBooks: InBooks<Payload>;
   isGenerated(payload: Payload): boolean;
+  /** For a tool that makes a puzzle of each of the user's sentences. */
+  withLines?(lines: readonly string[]): Partial<Payload>;
   /** For a tool that makes many puzzles. Its `generate` adds the next one, whose seed is its own. */
   batch?(payload: Payload): { made: number; wanted: number };
-  /** The stored photos that a payload names. */
-  photos?(payload: Payload): string[];
   generate(payload: Payload, lens?: Lens): Job<Payload>;
   /**
    * The puzzle's faults, found without the generator's code. Standards that may rise in a later release,

@@ -1,11 +1,11 @@
-import { boolean, getIn, number, string, ValidationError, type Schema, type TestConfig } from 'yup';
+import { boolean, number, string, ValidationError, type Schema, type TestConfig } from 'yup';
 import { LANGUAGES } from '../core/language';
 import { printingFault } from '../core/printable';
 import { MAX_SEED } from '../core/random';
 import { FAMILY_IDS } from '../page/families';
 import { THEME_IDS } from '../page/themes';
 import { tidyText } from '../words/entries';
-import type { BasePayload, Tool } from './tool';
+import type { BasePayload, Kind } from './tool';
 
 export interface Problem {
   /** The field, such as `title` or `words[3]`. */
@@ -95,23 +95,28 @@ export const shapeFault = (schema: Schema, value: unknown): string | undefined =
 const knownProblems = new WeakMap<BasePayload, Problem[]>();
 
 /** What the user must put right in a well-shaped payload. */
-export function problemsOf(tool: Tool, payload: BasePayload): Problem[] {
+export function problemsOf(tool: Kind, payload: BasePayload): Problem[] {
   const problems = knownProblems.get(payload) ?? validate(tool.schema, payload, true);
   knownProblems.set(payload, problems);
   return problems;
 }
 
+/** Copies only what leads to the text, so that what is remembered of the rest still holds. */
+function emptiedAt(value: unknown, [key, ...rest]: string[]): unknown {
+  if (key === undefined) return typeof value === 'string' ? '' : value;
+  const changed = { [key]: emptiedAt((value as Record<string, unknown>)[key], rest) };
+  return Object.assign(Array.isArray(value) ? [...(value as unknown[])] : { ...(value as object) }, changed);
+}
+
 /** For a preview, which stays in view while a text's fault is shown at its field. */
 export function withoutFaultyTexts<Payload extends BasePayload>(
-  tool: Tool<Payload>,
+  tool: Kind<Payload>,
   payload: Payload,
 ): Payload {
   const faulty = problemsOf(tool, payload).filter(({ unfinished }) => !unfinished);
   if (faulty.length === 0) return payload;
-  const copy = JSON.parse(JSON.stringify(payload)) as Payload;
-  for (const { path } of faulty) {
-    const { parent, parentPath } = getIn(tool.schema, path, copy);
-    if (typeof parent[parentPath] === 'string') parent[parentPath] = '';
-  }
-  return copy;
+  return faulty.reduce(
+    (tidy, { path }) => emptiedAt(tidy, path.split(/[.[\]]+/).filter(Boolean)) as Payload,
+    payload,
+  );
 }

@@ -16,13 +16,15 @@ export const versionsOf = <Payload extends WordPayload>(payload: Payload): Paylo
 ];
 
 /** Version A is the puzzle that the seed gives by itself. */
+const seedOf = (seed: number, index: number) => (index === 0 ? seed : childSeed(seed, index));
+
 export function* makeVersions<Puzzle extends WordPuzzle>(
   { seed, versions }: WordPayload<Puzzle>,
   make: (seed: number, earlier: readonly Puzzle[]) => Job<Puzzle>,
 ): Job<Puzzle & { otherVersions: Puzzle[] }> {
   const made: Puzzle[] = [];
   for (let index = 0; index < versions; index++) {
-    made.push(yield* step(make(index === 0 ? seed : childSeed(seed, index), made), index, versions));
+    made.push(yield* step(make(seedOf(seed, index), made), index, versions));
   }
   return { ...made[0], otherVersions: made.slice(1) };
 }
@@ -36,4 +38,15 @@ export function verifyVersions<Payload extends WordPayload>(
   return versions.flatMap((version, index) =>
     verify(version).map((fault) => (versions.length > 1 ? `Version ${versionName(index)}: ${fault}` : fault)),
   );
+}
+
+/** Each version as a puzzle of its own, whether it is made yet or not. */
+export function singleVersions<Payload extends WordPayload>(payload: Payload): Payload[] {
+  const made = versionsOf(payload);
+  return Array.from({ length: payload.versions }, (_, index) => ({
+    ...(made[index] ?? payload),
+    seed: seedOf(payload.seed, index),
+    versions: 1,
+    otherVersions: [],
+  }));
 }

@@ -2,7 +2,8 @@
 import { array, boolean, number, object, string, type ObjectShape } from 'yup';
 import type { Entry } from '../words/entries';
 import { gridSpelling, type Spelling } from '../words/spelling';
-import type { BasePayload, Tool } from './tool';
+import { option, ranging, SWITCH, WORDING, type Option } from './options';
+import type { BasePayload, Kind, Tool } from './tool';
 import { BASE_DEFAULTS, BASE_FIELDS, rule, textProblems, titleRule } from './validation';
 import { MOST_WORDS_HELD } from './wordList';
 
@@ -33,11 +34,13 @@ export interface WordTool<Payload extends WordPayload = WordPayload> extends Too
   withEntries(entries: readonly Entry[]): Partial<Payload>;
   /** The grid for words of these lengths, when the user has not chosen one. */
   roomFor(lengths: number[]): Partial<Payload>;
+  /** How many words of a theme suit these settings, and the most letters that one may have. */
+  appetite(payload: Payload): { words: number; longest: number };
   showsClues(payload: Payload): boolean;
   standardInstructions(payload: Payload): string;
 }
 
-export const isWordTool = (tool: Tool): tool is WordTool => 'entriesOf' in tool;
+export const isWordTool = (tool: Kind): tool is WordTool => 'entriesOf' in tool;
 
 export const WORD_DEFAULTS = {
   ...BASE_DEFAULTS,
@@ -47,6 +50,20 @@ export const WORD_DEFAULTS = {
   starterLetters: false,
   versions: 1,
 };
+
+export const wordOptions = <Payload extends WordPayload>(): Option<Payload>[] => [
+  option('keepAccents', 'Keep accents', SWITCH, { scope: 'rare', hint: 'The default for English' }),
+  option('instructions', 'Instructions', WORDING, { hint: 'A line under the title' }),
+];
+
+export const classOptions = <Payload extends WordPayload>(): Option<Payload>[] => [
+  option('wordBank', 'Word bank', SWITCH, { hint: 'A box of the answers to the clues' }),
+  option('starterLetters', 'Starter letters', SWITCH, { hint: 'Gives the first letter of each word' }),
+  option('versions', 'Versions', ranging({ least: 1, most: MOST_VERSIONS }), {
+    scope: 'rare',
+    hint: 'Different grids of one list',
+  }),
+];
 
 export function wordSchema(settings: ObjectShape, puzzleFields: ObjectShape) {
   const puzzle = { ...puzzleFields, unplaced: array(string().defined()).max(MOST_WORDS_HELD).required() };

@@ -34,3 +34,15 @@ export function mergeEntries<E extends Entry>(
   }
   return { entries, repeats };
 }
+
+/** “lists/farm_animals.txt” gives “Farm animals”. */
+export const titleFrom = (path: string): string =>
+  tidyText(path.replace(/^.*[/\\]|\.\w+$/g, '').replace(/[-_]+/g, ' ')).replace(/^./, (first) =>
+    first.toUpperCase(),
+  );
+
+export const paragraphsOf = (text: string): string[] =>
+  text
+    .split(/[\r\n]+/)
+    .map(tidyText)
+    .filter(Boolean);

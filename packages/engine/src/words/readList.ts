@@ -13,11 +13,10 @@ export interface WordList {
   notes: string[];
 }
 
-const MOST_CHARACTERS = 2_000_000;
 const MOST_ROWS = 20_000;
 const MOST_COLUMNS = 1_000;
 
-const HEADINGS = {
+export const HEADINGS = {
   word: /^(words?|answers?|terms?|vocabulary)$/i,
   clue: /^(clues?|definitions?|hints?|meanings?|questions?)$/i,
   theme: /^(themes?|category|topic)$/i,
@@ -25,12 +24,12 @@ const HEADINGS = {
 const MOST_TITLE_ROWS = 4;
 const MOST_WORDS_IN_A_TERM = 3;
 
-const filled = ({ cells }: TableRow) => cells.filter(Boolean);
-const isShort = (cell: string) => cell.split(' ').length <= MOST_WORDS_IN_A_TERM;
+export const filled = ({ cells }: TableRow) => cells.filter(Boolean);
+export const isShort = (cell: string) => cell.split(' ').length <= MOST_WORDS_IN_A_TERM;
 const unquoted = (cell: string) => cell.replace(/^["“]([^"“”]*)["”]$/, '$1');
 
 /** Without empty rows, empty columns and a column of row numbers. */
-function trimmed(table: Table): TableRow[] {
+export function trimmed(table: Table): TableRow[] {
   const rows = table.rows
     .map(({ line, cells }) => ({ line, cells: cells.map((cell) => unquoted(tidyText(cell))) }))
     .filter((row) => row.cells.some(Boolean));
@@ -93,7 +92,7 @@ function readUnderHeader(rows: TableRow[], at: number, table: Table): WordList {
   const themes = new Set(body.map((row) => row.cells[theme]).filter(Boolean));
   if (themes.size > 1) {
     throw new UserError(
-      `The “${cells[theme]}” column names ${themes.size} lists, and a puzzle takes one. Keep the rows of one.`,
+      `The “${cells[theme]}” column names ${themes.size} lists, and a puzzle takes one. Keep the rows of one, or make a book.`,
     );
   }
   const skipped = [
@@ -140,8 +139,7 @@ function countTitles(rows: TableRow[]): number {
     : 0;
 }
 
-export function listOfTable(table: Table): WordList {
-  const rows = trimmed(table);
+export function listOfRows(rows: TableRow[], table: Table): WordList {
   const header = findHeader(rows);
   if (header >= 0) return readUnderHeader(rows, header, table);
   const titles = rows.slice(0, countTitles(rows));
@@ -149,8 +147,6 @@ export function listOfTable(table: Table): WordList {
   return { entries, notes: [...titles.map((row) => `Passed over the title “${filled(row)[0]}”.`), ...notes] };
 }
 
-export function readList(text: string): WordList {
-  if (text.length > MOST_CHARACTERS)
-    throw new UserError(`A list may have up to ${MOST_CHARACTERS} characters. Split it.`);
-  return listOfTable(readTable(text));
-}
+export const listOfTable = (table: Table): WordList => listOfRows(trimmed(table), table);
+
+export const readList = (text: string): WordList => listOfTable(readTable(text));

@@ -3,7 +3,10 @@ import { strFromU8, unzipSync, zipSync } from 'fflate';
 import { detect } from 'jschardet';
 import readSheets, { type Sheet } from 'read-excel-file/universal';
 import { UserError } from '../core/errors';
-import { listOfTable, readList, type WordList } from './readList';
+import { titleFrom } from './entries';
+import { listOfTable, type WordList } from './readList';
+import { listsOfTable, type NamedLists } from './readLists';
+import { readTable, type Table } from './table';
 
 const LARGEST_FILE_MB = 4;
 const LARGEST_UNPACKED_MB = 40;
@@ -34,7 +37,7 @@ function refuseSprawl(parts: Record<string, Uint8Array>): void {
   }
 }
 
-async function readWorkbook(bytes: Uint8Array): Promise<WordList> {
+async function readWorkbook(bytes: Uint8Array): Promise<{ name: string; table: Table }[]> {
   let unpacked = 0;
   let sheets: Sheet[];
   try {
@@ -54,28 +57,32 @@ async function readWorkbook(bytes: Uint8Array): Promise<WordList> {
       ? error
       : new UserError('This workbook cannot be read. Save it again as .xlsx or .csv.');
   }
-  const [first, ...others] = sheets.filter(({ data }) => data.length > 0);
-  const rows = (first?.data ?? []).map((row, at) => ({
-    line: at + 1,
-    cells: row.map((cell) => String(cell ?? '')),
-  }));
-  const { entries, notes } = listOfTable({ rows, looseDelimiter: '' });
-  return { entries, notes: [...notes, ...others.map(({ sheet }) => `Passed over the sheet “${sheet}”.`)] };
+  return sheets
+    .filter(({ data }) => data.length > 0)
+    .map(({ sheet, data }) => {
+      const rows = data.map((row, at) => ({ line: at + 1, cells: row.map((cell) => String(cell ?? '')) }));
+      return { name: sheet, table: { rows, looseDelimiter: '' } };
+    });
 }
 
-/** `encoding` in the result is the one used, and `null` for a workbook. */
-export async function readListFile(
-  bytes: Uint8Array,
-  options: { name: string; encoding?: string },
-): Promise<WordList & { encoding: string | null }> {
+export interface FileOptions {
+  name: string;
+  encoding?: string;
+}
+
+/** The encoding that was used, and `null` for a workbook. */
+export type Decoded<Content> = Content & { encoding: string | null };
+
+function refuseOthers(bytes: Uint8Array, name: string): void {
   if (bytes.length > LARGEST_FILE_MB * 2 ** 20)
     throw new UserError(`A list may be up to ${LARGEST_FILE_MB} MB.`);
-  if (/\.xlsx$/i.test(options.name)) return { ...(await readWorkbook(bytes)), encoding: null };
-  if (/\.(pdf|rtf|docx?|xls|ods|odt|pages|numbers|json|html?)$/i.test(options.name))
-    throw new UserError(NOT_A_LIST);
+  if (/\.(pdf|rtf|docx?|xls|ods|odt|pages|numbers|json|html?)$/i.test(name)) throw new UserError(NOT_A_LIST);
+}
+
+export function readTextFile(bytes: Uint8Array, options: FileOptions): Decoded<{ text: string }> {
+  refuseOthers(bytes, options.name);
   const label =
     options.encoding ?? detect(bytes, { detectEncodings: ['UTF-8', 'windows-1252'] }).encoding ?? 'utf-8';
-  const encoding = normalizeEncoding(label);
   let text: string;
   try {
     text = legacyHookDecode(bytes, label);
@@ -83,5 +90,38 @@ export async function readListFile(
     throw new UserError(`The encoding “${label}” is not supported. Use one such as utf-8 or windows-1250.`);
   }
   if (text.includes('\u0000')) throw new UserError(NOT_A_LIST);
-  return { ...readList(text), encoding };
+  return { text, encoding: normalizeEncoding(label) };
+}
+
+async function readTables(bytes: Uint8Array, options: FileOptions) {
+  if (!/\.xlsx$/i.test(options.name)) {
+    const { text, encoding } = readTextFile(bytes, options);
+    return { sheets: [{ name: '', table: readTable(text) }], encoding };
+  }
+  refuseOthers(bytes, options.name);
+  return { sheets: await readWorkbook(bytes), encoding: null };
+}
+
+export async function readListFile(bytes: Uint8Array, options: FileOptions): Promise<Decoded<WordList>> {
+  const { sheets, encoding } = await readTables(bytes, options);
+  const [first, ...others] = sheets;
+  const { entries, notes } = listOfTable(first?.table ?? readTable(''));
+  return {
+    entries,
+    notes: [...notes, ...others.map(({ name }) => `Passed over the sheet “${name}”.`)],
+    encoding,
+  };
+}
+
+/** Every list of every sheet. One that has no name of its own takes its sheet's, or else the file's. */
+export async function readListsFile(bytes: Uint8Array, options: FileOptions): Promise<Decoded<NamedLists>> {
+  const { sheets, encoding } = await readTables(bytes, options);
+  const read = sheets.map(({ name, table }) =>
+    listsOfTable(table, sheets.length > 1 ? name : titleFrom(options.name)),
+  );
+  return {
+    lists: read.flatMap(({ lists }) => lists),
+    notes: [...new Set(read.flatMap(({ notes }) => notes))],
+    encoding,
+  };
 }

@@ -12,8 +12,11 @@ export interface Table {
   rows: TableRow[];
   /** What the cells were split at, if it may also stand inside a clue. '' for real columns. */
   looseDelimiter: string;
+  /** The lines are “word – clue”. */
+  pairs?: boolean;
 }
 
+const MOST_CHARACTERS = 2_000_000;
 const LIST_MARKER = /^[ \u00a0]*(?:\(?\d{1,4}[.)]\s*(?=\D)|[•◦▪●·‣\uf0b7]\s*|[*\-–—]\s+)/;
 /** Code fences and bold marks, which come along when a list is copied from a chat. */
 const MARKDOWN = /^```\w*$|\*\*/g;
@@ -63,11 +66,17 @@ function splitDelimited(lines: string[], delimiter: string): TableRow[] {
   });
 }
 
-export function readTable(text: string): Table {
-  const lines = text
+export function linesOf(text: string): string[] {
+  if (text.length > MOST_CHARACTERS)
+    throw new UserError(`A list may have up to ${MOST_CHARACTERS} characters. Split it.`);
+  return text
     .replace(/^\ufeff/, '')
     .split(/\r\n|[\n\r\u000b\u2028\u2029]/)
     .map((line) => line.replace(MARKDOWN, '').replace(LIST_MARKER, ''));
+}
+
+export function readTable(text: string): Table {
+  const lines = linesOf(text);
   const declared = /^"?sep=(.)"?\s*$/i.exec(lines[0])?.[1];
   if (declared) lines[0] = '';
   const delimiter = declared ?? chooseDelimiter(lines);
@@ -75,5 +84,9 @@ export function readTable(text: string): Table {
     return { rows: splitDelimited(lines, delimiter), looseDelimiter: delimiter === '\t' ? '' : delimiter };
   }
   const split = (line: string) => (isPair(line) ? splitPair(line) : line.split('\t'));
-  return { rows: lines.map((line, at) => ({ line: at + 1, cells: split(line) })), looseDelimiter: '' };
+  return {
+    rows: lines.map((line, at) => ({ line: at + 1, cells: split(line) })),
+    looseDelimiter: '',
+    pairs: true,
+  };
 }

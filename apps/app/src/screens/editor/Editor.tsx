@@ -1,47 +1,37 @@
-import { mdiFileCogOutline, mdiRedo, mdiUndo } from '@mdi/js';
+import { mdiFileCogOutline } from '@mdi/js';
 import { photosIn } from '@puzzle-book/engine/library/project';
 import { isPictureTool } from '@puzzle-book/engine/tools/pictureTool';
 import { isUnfinished } from '@puzzle-book/engine/tools/make';
+import type { BasePayload } from '@puzzle-book/engine/tools/tool';
 import { problemsOf, type Problem } from '@puzzle-book/engine/tools/validation';
 import { isWordTool } from '@puzzle-book/engine/tools/wordTool';
-import { useIsFocused } from '@react-navigation/native';
+import type { WordList } from '@puzzle-book/engine/words/readList';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
-import { useShortcuts } from '../../platform/window';
-import { isDirty } from '../../session/session';
 import { PhotoNotices, PhotoPrompt } from '../../tools/pictures/PhotoPrompt';
 import { usePhotoPicker } from '../../tools/pictures/usePhotoPicker';
 import { frontOf } from '../../tools/registry';
 import { addList } from '../../tools/shared/entries';
+import type { Tab } from '../../tools/toolFront';
 import { Button, IconButton } from '../../ui/Button';
 import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
-import { Header, Scroller, type ScrollerHandle } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
+import { Scroller, type ScrollerHandle } from '../../ui/Screen';
+import { Tabs } from '../../ui/Tabs';
 import { useIsWide, usePalette } from '../../ui/theme';
+import { usePreviewHeight } from '../../ui/usePreviewHeight';
 import { PrintWarnings } from '../PrintWarnings';
 import { ActionBar } from './ActionBar';
-import { useListImport } from './ListImport';
+import { EditorHeader } from './EditorHeader';
+import { useFileImport } from './FileImport';
 import { Preview } from './Preview';
-import { showsProblem, Tabs } from './Tabs';
 import { useEditorActions, type EditorProps } from './useEditorActions';
 
 const SETTINGS_WIDTH = 420;
-/** In a lower window, such as one with the keyboard up, the settings need all of the height. */
-const LEAST_HEIGHT_FOR_PREVIEW = 520;
 
-function useKeyboardShown(): boolean {
-  const [shown, setShown] = useState(false);
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => setShown(true)),
-      Keyboard.addListener('keyboardDidHide', () => setShown(false)),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
-  return shown;
-}
+const showsProblem = ({ fields }: Tab<BasePayload>, { path }: Problem) =>
+  fields.includes(path.split(/[.[]/)[0]);
 
 /** The frame that every tool's settings sit in. */
 export function Editor(props: EditorProps) {
@@ -50,10 +40,10 @@ export function Editor(props: EditorProps) {
   const front = frontOf(tool.id);
   const palette = usePalette();
   const wide = useIsWide();
-  const { width, height } = useWindowDimensions();
-  const cramped = useKeyboardShown() || height < LEAST_HEIGHT_FOR_PREVIEW;
+  const { width } = useWindowDimensions();
+  const previewHeight = usePreviewHeight();
   const state = useStore(session.store);
-  const { past, present: project, future } = state.history;
+  const project = state.history.present;
   const { payload } = project;
   const problems = problemsOf(tool, payload);
   const [tab, setTab] = useState(front.tabs[0]);
@@ -63,21 +53,22 @@ export function Editor(props: EditorProps) {
     setTab(front.tabs.find((each) => showsProblem(each, problem)) ?? tab);
     setBlocking({ ...problem });
   });
-  const listImport = useListImport(isWordTool(tool) ? (list) => addList(session, list) : null);
+  const listImport = useFileImport<WordList>(
+    isWordTool(tool)
+      ? {
+          noun: 'word',
+          read: (reader) => reader.readListFile,
+          namesOf: ({ entries }) => entries.map(({ word }) => word),
+          onAdd: (list) => addList(session, list),
+        }
+      : null,
+  );
   const photoPicker = usePhotoPicker(session);
   const needsPhoto = isPictureTool(tool) && photosIn(project).length === 0;
-  const [pickAsked, setPickAsked] = useState(false);
-  const pickPhoto = () => {
-    setPickAsked(true);
-    photoPicker.pick();
-  };
   const generated = tool.isGenerated(payload);
   const report = useMemo(() => (generated ? tool.report(payload) : undefined), [tool, payload, generated]);
-  const saved = state.base > 0 && !isDirty(state);
   const openPageSetup = () => navigation.navigate('PageSetup', { editor: route.key });
 
-  useShortcuts(useIsFocused() ? { save: actions.save, undo: session.undo, redo: session.redo } : null);
-  useEffect(() => navigation.setParams({ id: project.id }), [navigation, project.id]);
   // On an iPhone, a drag across a picture would otherwise swipe the editor away.
   useEffect(() => navigation.setOptions({ gestureEnabled: !tab.Stage }), [navigation, tab]);
   // Whatever was refused, the user is now acting on it.
@@ -103,7 +94,7 @@ export function Editor(props: EditorProps) {
       promise={front.making ? `${front.making.action} draws the lines` : 'Generate fills in the puzzle'}
       Stage={tab.Stage}
       showsLastPage={growing !== undefined}
-      onPageSetup={openPageSetup}
+      onPageSetup={session.isInBook ? undefined : openPageSetup}
     />
   );
   const settings = (
@@ -113,11 +104,17 @@ export function Editor(props: EditorProps) {
       style={[{ backgroundColor: palette.card }, wide && { maxWidth: Math.min(SETTINGS_WIDTH, width / 2) }]}
     >
       <Tabs
-        tabs={front.tabs}
-        current={tab}
-        problems={problems}
-        onChange={(chosen) => {
-          setTab(chosen);
+        names={front.tabs.map(({ name }) => name)}
+        current={tab.name}
+        isFaulty={(name) =>
+          problems.some(
+            (problem) =>
+              !problem.unfinished &&
+              front.tabs.some((each) => each.name === name && showsProblem(each, problem)),
+          )
+        }
+        onChange={(name) => {
+          setTab(front.tabs.find((each) => each.name === name) ?? tab);
           setBlocking(undefined);
         }}
       />
@@ -128,7 +125,7 @@ export function Editor(props: EditorProps) {
         <PhotoNotices
           picker={photoPicker}
           missing={session.lacksPhoto()}
-          wanted={pickAsked || session.lacksPhoto()}
+          wanted={photoPicker.asked || session.lacksPhoto()}
         />
         {(making ? [] : (report?.warnings ?? [])).map(({ message, remedies }) => (
           <Notice key={message} message={message}>
@@ -143,7 +140,7 @@ export function Editor(props: EditorProps) {
           payload={payload}
           problems={problems}
           blocking={blocking}
-          onImport={isPictureTool(tool) ? pickPhoto : listImport.pick}
+          onImport={isPictureTool(tool) ? photoPicker.pick : listImport.pick}
         />
       </Scroller>
       <ActionBar
@@ -153,16 +150,15 @@ export function Editor(props: EditorProps) {
         onContinue={generated && isUnfinished(tool, payload) ? actions.carryOn : undefined}
         onGenerate={() => actions.generate()}
         onExport={actions.openExport}
+        onDone={session.isInBook ? actions.save : undefined}
       />
     </Column>
   );
 
   return (
     <>
-      <Header title={project.name} onBack={() => navigation.goBack()}>
-        <IconButton icon={mdiUndo} label="Undo" disabled={past.length === 0} onPress={session.undo} />
-        <IconButton icon={mdiRedo} label="Redo" disabled={future.length === 0} onPress={session.redo} />
-        {wide ? (
+      <EditorHeader session={session} onSave={actions.save}>
+        {session.isInBook ? null : wide ? (
           <Button
             icon={mdiFileCogOutline}
             label="Page setup"
@@ -172,14 +168,7 @@ export function Editor(props: EditorProps) {
         ) : (
           <IconButton icon={mdiFileCogOutline} label="Page setup" onPress={openPageSetup} />
         )}
-        {saved ? (
-          <Text role="status" tone="secondary" style={{ minWidth: 56, textAlign: 'center' }}>
-            Saved
-          </Text>
-        ) : (
-          <Button kind="link" label="Save" onPress={actions.save} style={{ minWidth: 56 }} />
-        )}
-      </Header>
+      </EditorHeader>
       {needsPhoto ? (
         <PhotoPrompt picker={photoPicker} advice={front.photoAdvice} />
       ) : wide ? (
@@ -189,9 +178,7 @@ export function Editor(props: EditorProps) {
         </Row>
       ) : (
         <>
-          {cramped ? null : (
-            <Column style={{ height: height * (height > 700 ? 0.42 : 0.36) }}>{preview}</Column>
-          )}
+          {previewHeight > 0 ? <Column style={{ height: previewHeight }}>{preview}</Column> : null}
           {settings}
         </>
       )}

@@ -1,18 +1,20 @@
 import { messageOf } from '@puzzle-book/engine/core/errors';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { isBookSession } from '../../book/workshop';
 import type { ScreenProps } from '../../routes';
 import { openSession, openSessions } from '../../session/open';
-import type { Session } from '../../session/session';
+import type { AnySession, Session } from '../../session/session';
 import { Notice } from '../../ui/Notice';
 import { Header, Screen, Scroller } from '../../ui/Screen';
 import { usePalette } from '../../ui/theme';
+import { BookEditor } from '../book/BookEditor';
 import { Editor } from './Editor';
 
 export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
   // The route follows the project when it is saved as a copy. That must not open it again.
   const [opening] = useState(route.params);
-  const [session, setSession] = useState<Session>();
+  const [session, setSession] = useState<AnySession>();
   const [fault, setFault] = useState<string>();
   const { secondary } = usePalette();
 
@@ -31,8 +33,10 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
 
   return (
     <Screen>
-      {session ? (
-        <Editor session={session} navigation={navigation} route={route} />
+      {session && isBookSession(session) ? (
+        <BookEditor session={session} navigation={navigation} route={route} />
+      ) : session ? (
+        <Editor session={session as Session} navigation={navigation} route={route} />
       ) : (
         <>
           <Header title={fault ? 'Project' : 'Opening…'} onBack={() => navigation.goBack()} />

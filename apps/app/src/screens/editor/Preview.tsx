@@ -1,55 +1,17 @@
-import { mdiChevronLeft, mdiChevronRight } from '@mdi/js';
 import type { Project } from '@puzzle-book/engine/library/project';
-import type { Page } from '@puzzle-book/engine/page/model';
 import { MISSING_PHOTO } from '@puzzle-book/engine/page/pictures';
 import type { BasePayload } from '@puzzle-book/engine/tools/tool';
 import { useState } from 'react';
-import { Modal, ScrollView, useWindowDimensions } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { previewOf } from '../../session/pages';
 import type { Session } from '../../session/session';
 import type { Tab } from '../../tools/toolFront';
-import { Button, IconButton, Touch } from '../../ui/Button';
+import { Button, Touch } from '../../ui/Button';
 import { Desk, Paper } from '../../ui/Desk';
-import { ANY_ORIENTATION } from '../../ui/Dialog';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
-import { Header, Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
-import { TOUCH, usePalette } from '../../ui/theme';
-
-const ZOOMED_WIDTH = { least: 640, most: 1100 };
-
-function Zoomed({
-  session,
-  page,
-  title,
-  onClose,
-}: {
-  session: Session;
-  page: Page;
-  title: string;
-  onClose: () => void;
-}) {
-  const width = Math.max(ZOOMED_WIDTH.least, Math.min(ZOOMED_WIDTH.most, useWindowDimensions().width - 32));
-  return (
-    <Modal aria-label={title} supportedOrientations={ANY_ORIENTATION} onRequestClose={onClose}>
-      <SafeAreaProvider>
-        <Screen>
-          <Header title={title} onBack={onClose} />
-          <ScrollView tabIndex={0} style={{ backgroundColor: usePalette().desk }}>
-            <ScrollView
-              horizontal
-              contentContainerStyle={{ flexGrow: 1, justifyContent: 'center', padding: 16 }}
-            >
-              <Paper page={page} painter={session.shop.painter} room={{ width, height: Infinity }} />
-            </ScrollView>
-          </ScrollView>
-        </Screen>
-      </SafeAreaProvider>
-    </Modal>
-  );
-}
+import { Pager } from '../../ui/Pager';
+import { usePalette } from '../../ui/theme';
+import { Zoomed } from '../../ui/Zoomed';
 
 interface Props {
   session: Session;
@@ -61,7 +23,7 @@ interface Props {
   Stage?: Tab<BasePayload>['Stage'];
   /** Follows a batch as it grows. */
   showsLastPage: boolean;
-  onPageSetup: () => void;
+  onPageSetup?: () => void;
 }
 
 export function Preview({ session, project, summary, promise, Stage, showsLastPage, onPageSetup }: Props) {
@@ -79,7 +41,7 @@ export function Preview({ session, project, summary, promise, Stage, showsLastPa
     return (
       <Column grow style={[desk, { justifyContent: 'center' }]}>
         <Notice kind="error" message={refusal}>
-          <Button label="Change page setup" onPress={onPageSetup} />
+          {onPageSetup ? <Button label="Change page setup" onPress={onPageSetup} /> : null}
         </Notice>
       </Column>
     );
@@ -100,29 +62,11 @@ export function Preview({ session, project, summary, promise, Stage, showsLastPa
           </Touch>
         )}
       </Desk>
-      <Row gap={0} style={{ justifyContent: 'center', minHeight: TOUCH }}>
-        {pages.length > 1 ? (
-          <IconButton
-            icon={mdiChevronLeft}
-            label="Previous page"
-            disabled={index === 0}
-            onPress={() => setWanted(index - 1)}
-          />
-        ) : null}
-        <Text role="status" size="small" tone="secondary" style={{ textAlign: 'center' }}>
-          {summary ? `${place} · ${summary}` : promise}
-        </Text>
-        {pages.length > 1 ? (
-          <IconButton
-            icon={mdiChevronRight}
-            label="Next page"
-            disabled={index === pages.length - 1}
-            onPress={() => setWanted(index + 1)}
-          />
-        ) : null}
-      </Row>
+      <Pager index={index} count={pages.length} onTurn={setWanted}>
+        {summary ? `${place} · ${summary}` : promise}
+      </Pager>
       {zoomed ? (
-        <Zoomed session={session} page={page} title={place} onClose={() => setZoomed(false)} />
+        <Zoomed painter={session.shop.painter} page={page} title={place} onClose={() => setZoomed(false)} />
       ) : null}
     </Column>
   );

@@ -2,19 +2,15 @@ import { UserError } from '@puzzle-book/engine/core/errors';
 import { MISSING_PHOTO } from '@puzzle-book/engine/page/pictures';
 import type { BasePayload } from '@puzzle-book/engine/tools/tool';
 import { problemsOf, type Problem } from '@puzzle-book/engine/tools/validation';
-import { usePreventRemove } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
-import { useStore } from 'zustand';
-import { useCloseGuard } from '../../platform/window';
 import type { ScreenProps } from '../../routes';
 import { previewOf } from '../../session/pages';
 import { saveSession } from '../../session/save';
-import { isDirty, type Session } from '../../session/session';
+import type { Session } from '../../session/session';
 import { addTyped } from '../../tools/shared/entries';
 import { useQuestion } from '../../ui/Dialog';
 import { useTask, type RunJob } from '../../ui/useTask';
 import { useGeneration } from './useGeneration';
+import { useKeeping } from './useKeeping';
 
 export interface EditorProps extends ScreenProps<'Editor'> {
   session: Session;
@@ -50,34 +46,20 @@ export function useEditorActions(
     await saveSession(session, ask);
   }
 
-  usePreventRemove(useStore(session.store, isDirty), ({ data }) => {
-    task.cancel();
-    void ask({
-      title: 'Save your changes?',
-      message: `“${session.project().name}” has changes that are not saved.`,
-      answers: ['Stay', 'Discard', 'Save'],
-    }).then((answer) => {
-      if (answer === 'Stay') return;
-      task.start(async () => {
-        await (answer === 'Save' ? save() : session.discard());
-        navigation.dispatch(data.action);
-      });
-    });
-  });
+  useKeeping(session, { navigation, task, ask, save });
 
-  useCloseGuard(session.drafts.isBehind);
-  useEffect(() => {
-    // A phone may kill the app at any time once it is out of sight.
-    const subscription = AppState.addEventListener('change', () => void session.drafts.flush());
-    return () => subscription.remove();
-  }, [session]);
+  // A puzzle of a book is kept by the book, so all that is left is to go back to it.
+  async function finish() {
+    addTyped(session);
+    if (navigation.isFocused()) navigation.goBack();
+  }
 
   return {
     task,
     dialog,
     making: generation.making,
     carryOn: () => task.start((run) => generate(run, 'where it stopped')),
-    save: () => task.start(save),
+    save: () => task.startNext(session.isInBook ? finish : save),
     generate(settings: Partial<BasePayload> = {}) {
       session.set(settings);
       task.start(generate);

@@ -1,154 +1,125 @@
-import { mdiExportVariant, mdiPrinterOutline } from '@mdi/js';
-import { messageOf } from '@puzzle-book/engine/core/errors';
-import { RESOLUTIONS } from '@puzzle-book/engine/export/files';
-import type { ExportRecord } from '@puzzle-book/engine/library/exports';
+import { describe } from '@puzzle-book/engine/book/findings';
+import { counted } from '@puzzle-book/engine/core/counted';
+import { PRINT_DPI } from '@puzzle-book/engine/core/units';
+import { outputFiles, RESOLUTIONS, zipped } from '@puzzle-book/engine/export/files';
+import type { Page } from '@puzzle-book/engine/page/model';
 import { PAGE_SIZES } from '@puzzle-book/engine/page/setup';
-import { useEffect, useState } from 'react';
-import { library } from '../../library';
-import { fileNameOf } from '../../platform/mediaTypes';
-import { handOver, OUTLET, printPdf } from '../../platform/outlet';
+import { pagesOf } from '@puzzle-book/engine/tools/make';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { isBookSession, workshopOf, type BookSession } from '../../book/workshop';
 import { previewOf } from '../../session/pages';
-import { saveSession } from '../../session/save';
-import { Button } from '../../ui/Button';
+import type { Session } from '../../session/session';
 import { Choice } from '../../ui/Choice';
-import { useQuestion } from '../../ui/Dialog';
-import { Field } from '../../ui/Field';
-import { Row } from '../../ui/layout';
-import { Notice, Progress } from '../../ui/Notice';
-import { Sheet } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
-import { useTask, type RunJob } from '../../ui/useTask';
+import { Notice } from '../../ui/Notice';
+import { pageName } from '../book/SetupPanel';
 import { PrintWarnings } from '../PrintWarnings';
 import { sheetScreen, type SheetProps } from '../sheetScreen';
-import { ExportList } from './ExportList';
-import { exportProject, filesOf, lendExport, type ExportChoices } from './exportProject';
+import type { Delivery } from './exportProject';
+import { ExportSheet } from './ExportSheet';
 
-type Work = (run: RunJob) => Promise<unknown>;
-
-function Export({ session, onClose }: SheetProps) {
+function ExportPages({ session, onClose }: { session: Session; onClose: () => void }) {
+  const [chosen, setFormat] = useState<Delivery['format']>('pdf');
+  const [dpi, setDpi] = useState<number>(PRINT_DPI);
   const project = session.project();
-  const [choices, setChoices] = useState<ExportChoices>({ format: 'pdf', dpi: 300, name: project.name });
-  const [records, setRecords] = useState<ExportRecord[]>([]);
-  const [outcome, setOutcome] = useState('');
-  const [rendering, setRendering] = useState(false);
-  const [last, setLast] = useState<{ work: Work }>();
-  const [dialog, ask] = useQuestion();
-  const task = useTask();
-  const choose = (changed: Partial<ExportChoices>) => setChoices({ ...choices, ...changed });
-  const list = async () => setRecords(await library.listExports(session.project().id));
-
-  function start(work: Work) {
-    setLast({ work });
-    setOutcome('');
-    task.start(work);
-  }
-
-  useEffect(() => {
-    library
-      .listExports(session.project().id)
-      .then(setRecords, (error: unknown) =>
-        setOutcome(`Earlier exports could not be read. ${messageOf(error)}`),
-      );
-  }, [session]);
-
-  async function render(format: ExportChoices['format'], run: RunJob): Promise<string[]> {
-    await saveSession(session, ask);
-    setRendering(true);
-    const record = await exportProject(session, { ...choices, format }, run).finally(() =>
-      setRendering(false),
-    );
-    await list();
-    return filesOf(record);
-  }
-
-  async function deliver(paths: string[]) {
-    const saved: string[] = [];
-    const sent = OUTLET === 'download' ? paths : paths.slice(0, 1);
-    for (const path of sent) saved.push((await handOver(await lendExport(path), fileNameOf(path))) ?? '');
-    const rest = sent.length < paths.length ? ' The answers are in a file of their own, listed above.' : '';
-    setOutcome(
-      `${saved[0] ? `Saved to ${saved[0]}` : `Exported ${sent.map(fileNameOf).join(' and ')}.`}${rest}`,
-    );
-  }
-
-  const print = async (path: string) => printPdf(await lendExport(path));
+  const { fonts, painter } = session.shop;
   const count = previewOf(session, project).pages.length;
-  const packing = choices.format === 'png' && count > 1 ? ', one image each, in a ZIP file' : '';
+  const packing = chosen === 'png' && count > 1 ? ', one image each, in a ZIP file' : '';
 
-  const footer = (
-    <>
-      {task.fault && last ? (
-        <Notice kind="error" message={task.fault}>
-          <Button label="Retry" onPress={() => start(last.work)} />
-        </Notice>
-      ) : null}
-      {outcome ? (
-        <Text role="status" size="small" selectable>
-          {outcome}
-        </Text>
-      ) : null}
-      {rendering ? (
-        <Progress label="Exporting…" done={task.done ?? 0} onCancel={task.cancel} />
-      ) : (
-        <Row gap={12}>
-          <Button
-            icon={mdiPrinterOutline}
-            label="Print"
-            onPress={() => start(async (run) => print((await render('pdf', run))[0]))}
-            style={{ flex: 1 }}
-          />
-          <Button
-            kind="main"
-            icon={mdiExportVariant}
-            label={`Export ${choices.format.toUpperCase()}`}
-            onPress={() => start(async (run) => deliver(await render(choices.format, run)))}
-            style={{ flex: 1.4 }}
-          />
-        </Row>
-      )}
-    </>
-  );
+  function plan(stem: string, toPrint: boolean): Delivery[] {
+    const format = toPrint ? 'pdf' : chosen;
+    const each = outputFiles(pagesOf(session.tool, project.payload, project.pageSetup, fonts), stem, {
+      format,
+      dpi,
+      painter,
+    });
+    return [{ format, files: format === 'png' && each.length > 1 ? [zipped(each, stem)] : each }];
+  }
 
   return (
-    <Sheet title="Export" onClose={onClose} footer={footer}>
+    <ExportSheet {...{ session, onClose, plan }} action={`Export ${chosen.toUpperCase()}`}>
       <PrintWarnings session={session} />
       <Choice
         label="Format"
-        hint={`${count} ${count === 1 ? 'page' : 'pages'} of ${PAGE_SIZES[project.pageSetup.size].name}${packing}`}
+        hint={`${counted(count, 'page')} of ${PAGE_SIZES[project.pageSetup.size].name}${packing}`}
         options={['pdf', 'png'] as const}
         nameOf={(format) => format.toUpperCase()}
-        value={choices.format}
-        onChange={(format) => choose({ format })}
+        value={chosen}
+        onChange={setFormat}
       />
-      {choices.format === 'png' ? (
+      {chosen === 'png' ? (
         <Choice
           label="Resolution"
           options={RESOLUTIONS}
-          nameOf={(dpi) => `${dpi} dpi`}
-          value={choices.dpi}
-          onChange={(dpi) => choose({ dpi })}
+          nameOf={(each) => `${each} dpi`}
+          value={dpi}
+          onChange={setDpi}
         />
       ) : null}
-      <Field label="File name" value={choices.name} onChangeText={(name) => choose({ name })} />
-      <ExportList
-        records={records}
-        onHandOver={(path) => start(() => deliver([path]))}
-        onPrint={(path) => start(() => print(path))}
-        onDelete={({ id, fileUri }) =>
-          start(async () => {
-            const message = 'Copies that you saved or shared elsewhere stay.';
-            const answer = await ask({
-              title: `Delete ${fileNameOf(fileUri)}?`,
-              message,
-              answers: ['Cancel', 'Delete'],
-            });
-            if (answer === 'Delete') await library.deleteExport(id).then(list);
-          })
-        }
-      />
-      {dialog}
-    </Sheet>
+    </ExportSheet>
   );
 }
 
-export const ExportScreen = sheetScreen(Export);
+const BOOK_FILES = {
+  both: 'Interior and cover',
+  interior: 'Interior',
+  cover: 'Cover',
+  front: 'Front cover as PNG',
+};
+
+function ExportBook({ session, onClose }: { session: BookSession; onClose: () => void }) {
+  const { proof, findings = [] } = useStore(workshopOf(session).store);
+  const book = session.project().payload;
+  const forPress = book.printer === 'kdp';
+  const [chosen, setChosen] = useState<keyof typeof BOOK_FILES>(forPress ? 'both' : 'interior');
+  if (!proof) return null;
+  const { pages, cover } = proof;
+  const errors = findings.filter(({ severity }) => severity === 'error');
+
+  function plan(stem: string, toPrint: boolean): Delivery[] {
+    const delivery = (some: Page[], name: string, format: Delivery['format'] = 'pdf') => ({
+      format,
+      files: outputFiles({ pages: some, answerPages: [] }, name, {
+        format,
+        dpi: PRINT_DPI,
+        painter: session.shop.painter,
+      }),
+    });
+    const wanted = toPrint ? (chosen === 'cover' ? chosen : 'interior') : chosen;
+    if (wanted === 'front') return [delivery([cover.front], `${stem}-front`, 'png')];
+    return [
+      ...(wanted === 'cover' ? [] : [delivery(pages, stem)]),
+      ...(wanted === 'interior' ? [] : [delivery([forPress ? cover : cover.front], `${stem}-cover`)]),
+    ];
+  }
+
+  return (
+    <ExportSheet {...{ session, onClose, plan }} action={errors.length > 0 ? 'Export anyway' : 'Export book'}>
+      {errors.length > 0 ? (
+        <Notice
+          kind="error"
+          message={[
+            forPress ? 'KDP may reject this book.' : 'This book has faults.',
+            ...errors.slice(0, 3).map(describe),
+          ].join('\n')}
+        />
+      ) : null}
+      <Choice
+        label="Files"
+        hint={`${counted(pages.length, 'page')} of ${pageName(book)}${forPress ? '. KDP takes the interior and the cover as two PDFs' : ''}`}
+        options={Object.keys(BOOK_FILES) as (keyof typeof BOOK_FILES)[]}
+        nameOf={(id) => BOOK_FILES[id]}
+        value={chosen}
+        onChange={setChosen}
+      />
+    </ExportSheet>
+  );
+}
+
+export const ExportScreen = sheetScreen(({ session, onClose }: SheetProps) =>
+  isBookSession(session) ? (
+    <ExportBook session={session} onClose={onClose} />
+  ) : (
+    <ExportPages session={session as Session} onClose={onClose} />
+  ),
+);

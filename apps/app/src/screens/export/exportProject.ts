@@ -1,37 +1,30 @@
 import { UserError } from '@puzzle-book/engine/core/errors';
 import { step } from '@puzzle-book/engine/core/job';
-import { fileStem } from '@puzzle-book/engine/export/fileName';
-import { outputFiles, zipped } from '@puzzle-book/engine/export/files';
+import type { OutputFile } from '@puzzle-book/engine/export/files';
 import type { ExportRecord } from '@puzzle-book/engine/library/exports';
-import { pagesOf } from '@puzzle-book/engine/tools/make';
 import { library } from '../../library';
 import { lendUri, type LentUri } from '../../platform/uris';
-import type { Session } from '../../session/session';
 import type { RunJob } from '../../ui/useTask';
 
-export interface ExportChoices {
+/** One export: a file, and its answers if they go apart. */
+export interface Delivery {
   format: ExportRecord['format'];
-  dpi: number;
-  name: string;
+  files: OutputFile[];
 }
 
-/** Renders a saved project into the library. */
-export function exportProject(
-  session: Session,
-  { format, dpi, name }: ExportChoices,
-  run: RunJob,
-): Promise<ExportRecord> {
-  const { id, payload, pageSetup } = session.project();
-  const { fonts, painter } = session.shop;
-  const stem = fileStem(name);
-  const pages = pagesOf(session.tool, payload, pageSetup, fonts);
-  const each = outputFiles(pages, stem, { format, dpi, painter });
-  const files = format === 'png' && each.length > 1 ? [zipped(each, stem)] : each;
-  const [main, answers] = files.map((file, at) => ({
-    ...file,
-    write: (append: (bytes: Uint8Array) => Promise<void>) => run(step(file.write(append), at, files.length)),
-  }));
-  return library.addExport(id, format, main, answers);
+/** Renders the files of a saved project into the library, and gives their paths. */
+export async function exportProject(id: string, deliveries: Delivery[], run: RunJob): Promise<string[]> {
+  const all = deliveries.flatMap(({ files }) => files);
+  const paths: string[] = [];
+  for (const { format, files } of deliveries) {
+    const [main, answers] = files.map((file) => ({
+      ...file,
+      write: (append: (bytes: Uint8Array) => Promise<void>) =>
+        run(step(file.write(append), all.indexOf(file), all.length)),
+    }));
+    paths.push(...filesOf(await library.addExport(id, format, main, answers)));
+  }
+  return paths;
 }
 
 export const filesOf = ({ fileUri, answersUri }: ExportRecord): string[] =>

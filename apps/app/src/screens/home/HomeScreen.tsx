@@ -1,4 +1,5 @@
 import { mdiClose, mdiMagnify, mdiPlus } from '@mdi/js';
+import { bookKind } from '@puzzle-book/engine/book/book';
 import type { ProjectRow } from '@puzzle-book/engine/library/projects';
 import { withoutAccents } from '@puzzle-book/engine/words/spelling';
 import { useState } from 'react';
@@ -20,18 +21,22 @@ import { ProjectCard } from './ProjectCard';
 import { ProjectMenu } from './ProjectMenu';
 import { useShelves } from './useShelves';
 
-const FILTERS = [{ id: '', name: 'All' }, ...FRONTS.map(({ tool }) => tool)];
+const FILTERS = [
+  { id: '', name: 'All' },
+  { id: bookKind.id, name: 'Books' },
+  ...FRONTS.map(({ tool }) => tool),
+];
 
 const searchable = (text: string) => withoutAccents(text).toLowerCase().trim();
 
-function Welcome({ onStart }: { onStart: (route: Routes['Editor']) => void }) {
+function Welcome() {
   return (
     <Column gap={20} style={{ paddingTop: 24 }}>
       <Column gap={4}>
         <Text size="title">No projects yet</Text>
         <Text tone="secondary">Pick a tool to make your first page. Your work stays on this device.</Text>
       </Column>
-      <ToolTiles onStart={onStart} />
+      <ToolTiles opening="push" />
     </Column>
   );
 }
@@ -100,7 +105,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
             rows.length > 0 ? (
               <Text tone="secondary">No projects match. Try another name or filter.</Text>
             ) : shelves ? (
-              <Welcome onStart={open} />
+              <Welcome />
             ) : undefined
           }
           renderItem={({ item }) => (

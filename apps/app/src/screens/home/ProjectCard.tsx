@@ -1,9 +1,9 @@
 import { mdiDotsVertical } from '@mdi/js';
+import { kindOf } from '@puzzle-book/engine/library/kinds';
 import type { ProjectRow } from '@puzzle-book/engine/library/projects';
 import { useEffect, useState } from 'react';
 import { Image, View } from 'react-native';
 import { lendUri } from '../../platform/uris';
-import { frontOf } from '../../tools/registry';
 import { CENTERED_ROW, IconButton, Touch } from '../../ui/Button';
 import { Column, Row, useCardStyle } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -37,7 +37,7 @@ export function ProjectCard({
   onOpen: () => void;
   onMenu: () => void;
 }) {
-  const details = `${frontOf(row.tool).tool.name} · ${when(row.updatedAt)}`;
+  const details = `${kindOf(row).name} · ${when(row.updatedAt)}`;
   return (
     <Row gap={0} style={useCardStyle()}>
       <Touch

@@ -11,6 +11,7 @@ import { shapeFault } from '@puzzle-book/engine/tools/validation';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { previewOf } from '../../session/pages';
+import type { Session } from '../../session/session';
 import { Button } from '../../ui/Button';
 import { Choice, Toggle } from '../../ui/Choice';
 import { Notice } from '../../ui/Notice';
@@ -25,7 +26,7 @@ function PageSetup({ session, onClose }: SheetProps) {
   const project = useStore(session.store, (state) => state.history.present);
   const hasSolutions = !isPictureTool(session.tool);
   const setup = project.pageSetup;
-  const { refusal } = previewOf(session, project);
+  const { refusal } = previewOf(session as Session, project);
   const [marginFault, setMarginFault] = useState<string>();
 
   const footer = (

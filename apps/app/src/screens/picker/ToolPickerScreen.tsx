@@ -9,7 +9,7 @@ export function ToolPickerScreen({ navigation }: ScreenProps<'ToolPicker'>) {
       <ReadingColumn>
         <Header title="New project" onBack={() => navigation.goBack()} />
         <Scroller>
-          <ToolTiles onStart={(route) => navigation.replace('Editor', route)} />
+          <ToolTiles opening="replace" />
         </Scroller>
       </ReadingColumn>
     </Screen>

@@ -4,10 +4,10 @@ import { ActivityIndicator, Linking, ScrollView } from 'react-native';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
-import { Notice } from '../../ui/Notice';
+import { Notice, Progress } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { usePalette } from '../../ui/theme';
-import type { PhotoPicker } from './usePhotoPicker';
+import type { PhotoPicker } from './usePhotoIntake';
 
 /** Whatever stands between the user and a photo. */
 export function PhotoNotices({
@@ -33,7 +33,9 @@ export function PhotoNotices({
         </Notice>
       ) : null}
       {task.fault ? <Notice kind="error" message={task.fault} onDismiss={task.dismiss} /> : null}
-      {task.done !== null ? (
+      {task.done ? (
+        <Progress label="Opening the photos…" done={task.done} onCancel={task.cancel} />
+      ) : task.done !== null ? (
         <Row style={{ justifyContent: 'center' }}>
           <ActivityIndicator aria-label="Opening the photo" color={secondary} />
           <Text tone="secondary">Opening the photo…</Text>

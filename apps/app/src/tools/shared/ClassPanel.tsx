@@ -58,13 +58,15 @@ function ClassPanel<Payload extends WordPayload>({
         value={payload.versions}
         onChange={(versions) => set({ versions }, 'versions')}
       />
-      <Toggle
-        label="Key in a separate file"
-        value={setup.includeSolutions && setup.solutionPlacement === 'separate'}
-        onChange={(apart) =>
-          session.setPage({ includeSolutions: true, solutionPlacement: apart ? 'separate' : 'end' })
-        }
-      />
+      {session.isInBook ? null : (
+        <Toggle
+          label="Key in a separate file"
+          value={setup.includeSolutions && setup.solutionPlacement === 'separate'}
+          onChange={(apart) =>
+            session.setPage({ includeSolutions: true, solutionPlacement: apart ? 'separate' : 'end' })
+          }
+        />
+      )}
     </>
   );
 }

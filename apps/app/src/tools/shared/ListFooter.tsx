@@ -1,6 +1,7 @@
 import { TOOLS } from '@puzzle-book/engine/tools/registry';
 import type { Problem } from '@puzzle-book/engine/tools/validation';
 import { carriedOver, isWordTool, type WordTool } from '@puzzle-book/engine/tools/wordTool';
+import { useState } from 'react';
 import type { Session } from '../../session/session';
 import { useStartFrom } from '../../session/startFrom';
 import { Button } from '../../ui/Button';
@@ -8,7 +9,8 @@ import { Fault, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useTask } from '../../ui/useTask';
 import { faultOf } from '../toolFront';
-import { addTyped, setEntries, wordPuzzleOf } from './entries';
+import { addPack, addTyped, setEntries, wordPuzzleOf } from './entries';
+import { ThemePicker } from './ThemePicker';
 
 interface Props {
   session: Session;
@@ -24,6 +26,7 @@ interface Props {
 export function ListFooter({ session, problems, field, help, onImport }: Props) {
   const startFrom = useStartFrom(session);
   const task = useTask();
+  const [picking, setPicking] = useState(false);
   const { length } = wordPuzzleOf(session).entries;
   const others = TOOLS.filter(isWordTool).filter((tool) => tool !== session.tool);
 
@@ -46,6 +49,7 @@ export function ListFooter({ session, problems, field, help, onImport }: Props) 
         {length === 0 ? (
           <Button kind="link" label="Try an example" onPress={() => session.set(session.tool.example)} />
         ) : null}
+        <Button kind="link" label="Pick a theme" onPress={() => setPicking(true)} />
         <Button kind="link" label="Import a file" onPress={onImport} />
         {length > 0 ? <Button kind="link" label="Clear all" onPress={() => setEntries(session, [])} /> : null}
         {(length > 0 ? others : []).map((to) => (
@@ -58,6 +62,12 @@ export function ListFooter({ session, problems, field, help, onImport }: Props) 
         ))}
       </Row>
       <Fault>{task.fault}</Fault>
+      {picking ? (
+        <ThemePicker
+          onPick={([pack]) => task.start(async () => addPack(session, pack))}
+          onClose={() => setPicking(false)}
+        />
+      ) : null}
     </>
   );
 }

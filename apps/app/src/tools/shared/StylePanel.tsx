@@ -1,11 +1,13 @@
 import { FAMILIES, FAMILY_IDS } from '@puzzle-book/engine/page/families';
 import { THEME_IDS, THEMES } from '@puzzle-book/engine/page/themes';
 import type { BasePayload } from '@puzzle-book/engine/tools/tool';
+import { Hint } from '../../ui/Card';
 import { Choice, Toggle } from '../../ui/Choice';
 import { Field } from '../../ui/Field';
 import { faultOf, setterOf, type PanelProps, type Tab } from '../toolFront';
 
 export function Lettering({ session, payload }: Pick<PanelProps<BasePayload>, 'session' | 'payload'>) {
+  if (session.isInBook) return <Hint>The theme and the font are the book’s.</Hint>;
   return (
     <>
       <Choice
@@ -38,12 +40,14 @@ function StylePanel<Payload extends BasePayload>({ session, payload, problems }:
         onChangeText={(title) => set({ title }, 'title')}
       />
       <Lettering session={session} payload={payload} />
-      <Toggle
-        label="Large print"
-        hint="Letters of 16 pt or more"
-        value={payload.largePrint}
-        onChange={(largePrint) => set({ largePrint })}
-      />
+      {session.isInBook ? null : (
+        <Toggle
+          label="Large print"
+          hint="Letters of 16 pt or more"
+          value={payload.largePrint}
+          onChange={(largePrint) => set({ largePrint })}
+        />
+      )}
     </>
   );
 }

@@ -3,6 +3,7 @@ import { UserError } from '@puzzle-book/engine/core/errors';
 import { MOST_WORDS_HELD } from '@puzzle-book/engine/tools/wordList';
 import { isWordTool, type WordPayload } from '@puzzle-book/engine/tools/wordTool';
 import { mergeEntries, type Entry } from '@puzzle-book/engine/words/entries';
+import { wordsFrom, type Pack } from '@puzzle-book/engine/words/packs/pack';
 import { readList, type WordList } from '@puzzle-book/engine/words/readList';
 import { useStore } from 'zustand';
 import type { Session } from '../../session/session';
@@ -33,6 +34,16 @@ export function addList(session: Session, list: WordList): void {
       notes: repeated ? [...list.notes, `Already in the list: ${repeated}`] : list.notes,
       lines: new Map(list.entries.length > 1 ? list.entries.map(({ word, line }) => [word, line]) : []),
     },
+  });
+}
+
+/** Adds the words of a pack that suit the grid. An untitled puzzle takes its name. */
+export function addPack(session: Session, pack: Pack): void {
+  const { tool, payload, entries } = wordPuzzleOf(session);
+  const added = wordsFrom(pack, tool.appetite(payload), payload.seed);
+  session.set({
+    title: payload.title || pack.name,
+    ...tool.withEntries(mergeEntries(entries, added, payload).entries.slice(0, MOST_WORDS_HELD)),
   });
 }
 

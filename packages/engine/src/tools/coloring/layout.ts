@@ -4,7 +4,7 @@ import type { Polyline } from '../../lineart/polyline';
 import type { Printout } from '../../page/block';
 import { curveThrough } from '../../page/curves';
 import { framingMatrix, inTurn, mapPoints, scaling } from '../../page/framing';
-import type { Item, Size } from '../../page/model';
+import { WHITE, type Item, type Size } from '../../page/model';
 import { filled, joined, polygon, rectangle, stroked } from '../../page/shapes';
 import type { Style } from '../../page/style';
 import { LUMA, toneMatrix } from '../../page/tone';
@@ -13,7 +13,6 @@ import { LINE_WIDTH, type ColoringPayload } from './settings';
 import { inkOf } from './touchUp';
 
 const POINTS_A_PIXEL = 0.75;
-const WHITE = '#ffffff';
 /** How dark the blacks of the shading guide are. */
 const GUIDE_DEPTH = 0.3;
 const GUIDE = toneMatrix(() => ({ mix: LUMA.map((share) => share * GUIDE_DEPTH), lift: 1 - GUIDE_DEPTH }));

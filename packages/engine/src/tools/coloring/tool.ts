@@ -1,13 +1,27 @@
 import { UserError } from '../../core/errors';
+import { remembered } from '../../core/remembered';
+import { DETAILS } from '../../lineart/art';
 import { unpack } from '../../lineart/bitmap';
 import { CLASSIC_LONGEST_SIDE, classicArt } from '../../lineart/classic';
 import { CLEAN_PIXELS, cleanArt } from '../../lineart/clean';
 import { DRAWING_PIXELS, drawingArt } from '../../lineart/drawing';
 import { framedSize, inWholePixels, scaledBy, UNFRAMED } from '../../page/framing';
 import type { Size } from '../../page/model';
-import { photoOf, photosOf, type PictureTool } from '../pictureTool';
+import { among, option, ranging, SWITCH } from '../options';
+import { framingOptions, photoOf, photosOf, type PictureTool } from '../pictureTool';
+import { IN_BOOKS } from './inBooks';
 import { layoutColoring } from './layout';
-import { BLANK, DEFAULTS, schema, STYLES, type ColoringPayload } from './settings';
+import {
+  BLANK,
+  DEFAULTS,
+  LINE_WIDTH,
+  schema,
+  STYLE_IDS,
+  STYLES,
+  THRESHOLD,
+  type ColoringPayload,
+  type StyleId,
+} from './settings';
 
 const toArea =
   (pixels: number) =>
@@ -26,26 +40,33 @@ const CONVERTERS = {
 const LEAST_SIDE = 8;
 const NO_LINES = 'No lines were found. Lower the threshold, raise the detail, or try another photo';
 
-const knownInk = new WeakMap<object, boolean>();
-
 /** Throws on a bitmap that cannot be unpacked. */
-function hasInk(art: NonNullable<ColoringPayload['art']>): boolean {
-  const found =
-    knownInk.get(art) ??
-    ('packed' in art ? unpack(art).bits.some(Boolean) : art.strokes.length + art.solids.length > 0);
-  knownInk.set(art, found);
-  return found;
-}
+const hasInk = remembered((art: NonNullable<ColoringPayload['art']>): boolean =>
+  'packed' in art ? unpack(art).bits.some(Boolean) : art.strokes.length + art.solids.length > 0,
+);
 
 export const coloringTool: PictureTool<ColoringPayload> = {
   id: 'coloring',
   name: 'Coloring Page',
+  keyword: 'coloring',
+  options: [
+    option('style', 'Style', among(STYLE_IDS), {
+      set: (style: StyleId) => ({ style, threshold: STYLES[style].threshold }),
+    }),
+    option('detail', 'Detail', among(DETAILS)),
+    option('lineWidth', 'Line thickness', ranging(LINE_WIDTH), { hint: '0.75 pt each' }),
+    option('threshold', 'Threshold', ranging(THRESHOLD), { scope: 'rare', hint: 'Higher keeps fewer lines' }),
+    option('removeFill', 'Remove background fill', SWITCH, { scope: 'rare' }),
+    option('frame', 'Frame', SWITCH),
+    ...framingOptions<ColoringPayload>(),
+  ],
+  inBooks: IN_BOOKS,
   defaults: DEFAULTS,
   example: {},
   blank: BLANK,
   schema,
   recipe: (payload) => [photoOf(payload), payload.style, payload.detail, payload.threshold],
-  photos: photosOf,
+  photos: (payload, printed) => (printed && payload.art && payload.removeFill ? [] : photosOf(payload)),
   placedOnPhoto: { ...UNFRAMED, touches: [], loop: null },
   isGenerated: ({ art }) => art !== null,
   *generate(payload, lens) {

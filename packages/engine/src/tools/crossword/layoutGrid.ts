@@ -65,7 +65,11 @@ export function gridFigure(layout: Placement[], shown: 'none' | 'starters' | 'al
 
   return figureOf(grid[0].length, grid.length, least, style, (cell) => {
     const numbered = !isKey || cell >= LEAST_CELL_FOR_BOTH;
-    const number = { face: style.regular, size: Math.max(SMALLEST_NUMBER[scale], Math.min(10, cell * 0.27)) };
+    const number = {
+      face: style.regular,
+      size: Math.max(SMALLEST_NUMBER[scale], Math.min(10, cell * 0.27)),
+      minor: true,
+    };
     const pad = outlineWeight(style.theme, cell) / 2 + cell * (0.04 + style.theme.rounding * 0.1);
     const numberBottom = pad + style.regular.capHeight * number.size * 1.04;
     const size = Math.max(

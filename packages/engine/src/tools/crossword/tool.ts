@@ -2,12 +2,14 @@ import { gridSpelling } from '../../words/spelling';
 import type { Warning } from '../tool';
 import { makeVersions, verifyVersions, versionsOf } from '../versions';
 import { reportOn } from '../wordReport';
-import type { WordTool } from '../wordTool';
+import { among, option, SWITCH } from '../options';
+import { classOptions, wordOptions, type WordTool } from '../wordTool';
+import { IN_BOOKS } from './inBooks';
 import { EXAMPLE } from './example';
 import { generateCrossword, linkable, signatureOf, type CrosswordRules } from './generate';
 import { instructionsOf, layoutCrossword } from './layout';
 import { extentOf, SIZE, type Crossword } from './puzzle';
-import { BLANK, DEFAULTS, largestSize, schema, type CrosswordPayload } from './settings';
+import { BLANK, DEFAULTS, GRID_SIZES, largestSize, schema, type CrosswordPayload } from './settings';
 import { verifyCrossword } from './verify';
 
 const rulesOf = (payload: CrosswordPayload): CrosswordRules => ({
@@ -25,6 +27,25 @@ function remediesOf(payload: CrosswordPayload): Warning<CrosswordPayload>['remed
 export const crosswordTool: WordTool<CrosswordPayload> = {
   id: 'crossword',
   name: 'Crossword',
+  keyword: 'crossword',
+  options: [
+    option(
+      'size',
+      'Grid size',
+      among([null, ...GRID_SIZES], (size) => (size ? `${size}×${size}` : 'Auto')),
+      {
+        get: ({ autoSize, gridSize }) => (autoSize ? null : gridSize),
+        set: (gridSize: number | null) => (gridSize ? { autoSize: false, gridSize } : { autoSize: true }),
+      },
+    ),
+    option('longSearch', 'Longer search', SWITCH, {
+      scope: 'rare',
+      hint: 'Ten times the work, to fit more words',
+    }),
+    ...wordOptions<CrosswordPayload>(),
+    ...classOptions<CrosswordPayload>(),
+  ],
+  inBooks: IN_BOOKS,
   defaults: DEFAULTS,
   example: EXAMPLE,
   blank: BLANK,
@@ -64,6 +85,14 @@ export const crosswordTool: WordTool<CrosswordPayload> = {
   entriesOf: ({ entries }) => entries,
   withEntries: (entries) => ({ entries: entries.map(({ word, clue }) => ({ word, clue })) }),
   roomFor: () => ({ autoSize: true }),
+  appetite({ autoSize, gridSize, largePrint }) {
+    // Few enough that the grid and its clues share a page.
+    const longest = autoSize ? (largePrint ? 10 : 13) : gridSize;
+    return {
+      words: Math.min(largePrint ? 12 : 20, autoSize ? Infinity : Math.round(gridSize * 1.4) - 5),
+      longest,
+    };
+  },
   showsClues: () => true,
   standardInstructions: instructionsOf,
 };

@@ -2,14 +2,26 @@ import { wait } from '../../core/job';
 import { PRINT_DPI } from '../../core/units';
 import { framedSize, inWholePixels, UNFRAMED } from '../../page/framing';
 import { dpiOf, picturesOn } from '../../page/pictures';
-import { photosOf, type PictureTool } from '../pictureTool';
+import { among, capitalized, option, ranging } from '../options';
+import { framingOptions, photosOf, type PictureTool } from '../pictureTool';
 import { layoutPhoto } from './layout';
-import { DEFAULTS, schema, type PhotoPayload } from './settings';
+import { DEFAULTS, FILTERS, RANGES, schema, type PhotoPayload } from './settings';
+
+const HEADING = { en: 'Pictures', es: 'Imágenes', fr: 'Images', de: 'Bilder' };
 
 /** Its edits are settings, laid over the source each time that it is drawn, so there is nothing to generate. */
 export const photoTool: PictureTool<PhotoPayload> = {
   id: 'photo',
   name: 'Photo Editor',
+  keyword: 'photo',
+  options: [
+    ...Object.entries(RANGES).map(([key, range]) =>
+      option<PhotoPayload>(key, capitalized(key), ranging(range), { scope: 'rare' }),
+    ),
+    option('filter', 'Filter', among(FILTERS)),
+    ...framingOptions<PhotoPayload>(),
+  ],
+  inBooks: { heading: ({ language }) => HEADING[language], howToPlay: () => '' },
   defaults: DEFAULTS,
   example: {},
   blank: {},

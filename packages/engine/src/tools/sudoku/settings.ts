@@ -34,16 +34,15 @@ export const DEFAULTS: SudokuPayload = {
   ...BLANK,
 };
 
-/** The level of each puzzle of the batch. */
-export function levelsOf({ kind, difficulty, count }: SudokuPayload): Level[] {
-  const last = LEVELS.length - 1;
-  return Array.from({ length: count }, (_, at) => {
-    if (!hasLevels(kind)) return 'easy';
-    if (difficulty !== 'mixed') return difficulty;
-    // Equal shares, except that even two puzzles reach Expert.
-    return LEVELS[at > 0 && at === count - 1 ? last : Math.floor((at * LEVELS.length) / count)];
-  });
+export function levelOf({ kind, difficulty, count }: SudokuPayload, at: number): Level {
+  if (!hasLevels(kind)) return 'easy';
+  if (difficulty !== 'mixed') return difficulty;
+  // Equal shares, except that even two puzzles reach Expert.
+  return LEVELS[at > 0 && at === count - 1 ? LEVELS.length - 1 : Math.floor((at * LEVELS.length) / count)];
 }
+
+export const levelsOf = (payload: SudokuPayload): Level[] =>
+  Array.from({ length: payload.count }, (_, at) => levelOf(payload, at));
 
 // One test for a whole grid: a schema for each cell would take longer than making the puzzle.
 const digitRows = mixed(

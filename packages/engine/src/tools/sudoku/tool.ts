@@ -1,18 +1,43 @@
+import { counted } from '../../core/counted';
 import { childSeed } from '../../core/random';
+import { ANSWER_DENSITIES } from '../../page/block';
+import { among, option, ranging } from '../options';
 import type { Tool } from '../tool';
+import { IN_BOOKS } from './inBooks';
 import { generateSudoku } from './generate';
 import { layoutSudoku } from './layout';
-import { geometryOf, standardOf } from './puzzle';
-import { BLANK, DEFAULTS, levelsOf, schema, type SudokuPayload } from './settings';
+import { geometryOf, KIND_IDS, KINDS, standardOf } from './puzzle';
+import {
+  BLANK,
+  COUNT,
+  DEFAULTS,
+  DIFFICULTIES,
+  levelsOf,
+  PER_PAGE,
+  schema,
+  type SudokuPayload,
+} from './settings';
 import { sudokuFault } from './verify';
 
-const counted = (count: number) => `${count} ${count === 1 ? 'puzzle' : 'puzzles'}`;
 const isSame = (one: number[][], other: number[][]) =>
   one.every((row, at) => row.every((digit, col) => digit === other[at][col]));
 
 export const sudokuTool: Tool<SudokuPayload> = {
   id: 'number',
   name: 'Number Puzzle',
+  keyword: 'sudoku',
+  options: [
+    option(
+      'kind',
+      'Grid',
+      among(KIND_IDS, (id) => KINDS[id].name),
+    ),
+    option('difficulty', 'Difficulty', among(DIFFICULTIES), { hint: 'Mixed rises from Easy to Expert' }),
+    option('count', 'Number of puzzles', ranging(COUNT), { scope: 'alone' }),
+    option('perPage', 'Puzzles per page', among(PER_PAGE)),
+    option('answersPerPage', 'Answers per page', among([...ANSWER_DENSITIES].reverse()), { hint: 'At most' }),
+  ],
+  inBooks: IN_BOOKS,
   defaults: DEFAULTS,
   example: { difficulty: 'mixed' },
   blank: BLANK,
@@ -42,8 +67,8 @@ export const sudokuTool: Tool<SudokuPayload> = {
     });
   },
   report({ puzzles, count }) {
-    if (puzzles.length >= count) return { summary: counted(puzzles.length), warnings: [] };
-    const summary = `${puzzles.length} of ${counted(count)}`;
+    if (puzzles.length >= count) return { summary: counted(puzzles.length, 'puzzle'), warnings: [] };
+    const summary = `${puzzles.length} of ${counted(count, 'puzzle')}`;
     return { summary, warnings: [{ message: `Stopped at ${summary}. These are kept`, remedies: [] }] };
   },
   layout: layoutSudoku,

@@ -44,7 +44,7 @@ export function gridFigure(payload: WordSearchPayload, side: 'puzzle' | 'answer'
     const type = { face, size, cell, body, color: grid ? BLACK : FILL_GRAY };
     const framed = (items: Item[]) => [...style.theme.frame(width, width), group(inset, inset, items)];
     const outlines = (paths: Path[]) =>
-      paths.length > 0 ? [stroked(joined(paths), Math.max(HAIRLINE, cell / 30))] : [];
+      paths.length > 0 ? [{ ...stroked(joined(paths), Math.max(HAIRLINE, cell / 30)), highlight: true }] : [];
     const center = (index: number) => (index + 0.5) * cell;
     if (side === 'puzzle') {
       const radius = cell * RING_RADIUS;

@@ -4,7 +4,9 @@ import { gridSpelling } from '../../words/spelling';
 import { reportOn } from '../wordReport';
 import { makeVersions, verifyVersions } from '../versions';
 import type { Warning } from '../tool';
-import type { WordTool } from '../wordTool';
+import { among, capitalized, option, SWITCH } from '../options';
+import { classOptions, wordOptions, type WordTool } from '../wordTool';
+import { IN_BOOKS } from './inBooks';
 import { generateWordSearch } from './generate';
 import { instructionsOf } from './instructions';
 import { layoutWordSearch } from './layout';
@@ -48,6 +50,27 @@ const EXAMPLE_WORDS =
 export const wordSearchTool: WordTool<WordSearchPayload> = {
   id: 'wordsearch',
   name: 'Word Search',
+  keyword: 'wordsearch',
+  options: [
+    option(
+      'size',
+      'Grid size',
+      among(GRID_SIZES, (size) => `${size}×${size}`),
+      {
+        get: ({ gridSize }) => gridSize,
+        set: (gridSize: number) => ({ gridSize }),
+      },
+    ),
+    option('directions', 'Directions', among(DIRECTIONS, capitalized, 'several')),
+    option('lowerCase', 'Lower case', SWITCH, {
+      get: ({ upperCase }) => !upperCase,
+      set: (lowerCase) => ({ upperCase: !lowerCase }),
+    }),
+    option('listClues', 'Clues in place of words', SWITCH),
+    ...wordOptions<WordSearchPayload>(),
+    ...classOptions<WordSearchPayload>(),
+  ],
+  inBooks: IN_BOOKS,
   defaults: DEFAULTS,
   example: { title: 'Baking Day', words: EXAMPLE_WORDS, clues: EXAMPLE_WORDS.map(() => ''), gridSize: 15 },
   blank: BLANK,
@@ -86,6 +109,10 @@ export const wordSearchTool: WordTool<WordSearchPayload> = {
     const roomy = GRID_SIZES.find((size) => size >= longest && letters <= ROOMY_SHARE * size * size);
     return { gridSize: roomy ?? Math.max(...GRID_SIZES) };
   },
+  appetite: ({ gridSize }) => ({
+    words: Math.min(36, Math.round(gridSize ** 2 / 25) + gridSize - 6),
+    longest: gridSize,
+  }),
   showsClues: ({ listClues }) => listClues,
   standardInstructions: instructionsOf,
 };
