@@ -1,10 +1,10 @@
 import type { ComponentProps } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { CENTERED_ROW, Touch } from './Button';
 import { Icon } from './Icon';
 import { Column, Labeled, Row } from './layout';
 import { Text } from './Text';
-import { TOUCH, usePalette } from './theme';
+import { TOUCH, useIsWide, usePalette } from './theme';
 
 interface ChipProps extends ComponentProps<typeof Touch> {
   /** Shown instead of `label`. */
@@ -34,6 +34,16 @@ export function Chip({ text, icon, chosen, ...rest }: ChipProps) {
 }
 
 export const ChipRow = (props: ComponentProps<typeof Row>) => <Row wrap style={{ rowGap: 0 }} {...props} />;
+
+/** Filters, in one line that scrolls. A mouse cannot swipe, so in a wide window they wrap. */
+export function ChipStrip(props: ComponentProps<typeof Row>) {
+  if (useIsWide()) return <ChipRow role="radiogroup" {...props} />;
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={{ marginHorizontal: -16 }}>
+      <ChipRow role="radiogroup" wrap={false} style={{ paddingHorizontal: 16 }} {...props} />
+    </ScrollView>
+  );
+}
 
 interface ChoiceProps<Value> {
   label: string;

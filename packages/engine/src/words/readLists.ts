@@ -18,6 +18,8 @@ const MOST_TITLE_ROWS = 4;
 /** A title and three words. */
 const SHORTEST_GROUP = 4;
 
+const itemsOf = (cell: string) => cell.split(/[,;]/).map((item) => item.trim());
+
 /** Each row names its list. A row that leaves the name out, as under a merged cell, belongs to the one above. */
 function readLong(
   header: TableRow,
@@ -82,7 +84,7 @@ function titledGroups(rows: TableRow[]): TableRow[][] | null {
   const starts = rows.flatMap((row, at) => (at === 0 || row.line > rows[at - 1].line + 1 ? [at] : []));
   const groups = starts.map((start, at) => rows.slice(start, starts[at + 1]));
   const isTitled = (group: TableRow[]) =>
-    filled(group[0]).length === 1 && group.flatMap(filled).length >= SHORTEST_GROUP;
+    filled(group[0]).length === 1 && group.flatMap(filled).flatMap(itemsOf).length >= SHORTEST_GROUP;
   return groups.length > 1 && groups.every(isTitled) ? groups : null;
 }
 
@@ -113,6 +115,15 @@ export function listsOfTable(table: Table, title: string): NamedLists {
       lists: read.map(({ title: name, entries }) => ({ title: name, entries })),
       notes: ['The first line of each group was read as its title.', ...read.flatMap(({ notes }) => notes)],
     };
+  }
+  const isTitledRow = ({ cells }: TableRow) =>
+    cells.length === 2 && itemsOf(cells[1]).length >= SHORTEST_GROUP - 1 && itemsOf(cells[1]).every(isShort);
+  if (rows.length > 0 && rows.every(isTitledRow)) {
+    const lists = rows.map((row) => ({
+      title: row.cells[0],
+      entries: asEntries(row, itemsOf(row.cells[1])),
+    }));
+    return { lists, notes: ['Each line was read as a title and its words.'] };
   }
   if (header && !table.pairs && isWide([header, ...body])) {
     return {

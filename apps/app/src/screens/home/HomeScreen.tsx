@@ -3,11 +3,11 @@ import { bookKind } from '@puzzle-book/engine/book/book';
 import type { ProjectRow } from '@puzzle-book/engine/library/projects';
 import { withoutAccents } from '@puzzle-book/engine/words/spelling';
 import { useState } from 'react';
-import { FlatList, ScrollView } from 'react-native';
+import { FlatList } from 'react-native';
 import type { Routes, ScreenProps } from '../../routes';
 import { FRONTS } from '../../tools/registry';
 import { Button, CENTERED_ROW, IconButton, Touch } from '../../ui/Button';
-import { Chip, ChipRow } from '../../ui/Choice';
+import { Chip, ChipStrip } from '../../ui/Choice';
 import { Input } from '../../ui/Field';
 import { Icon } from '../../ui/Icon';
 import { Column, ReadingColumn, Row } from '../../ui/layout';
@@ -66,13 +66,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         />
       ) : null}
       {rows.length > 0 ? (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} style={{ marginHorizontal: -16 }}>
-          <ChipRow role="radiogroup" aria-label="Show" wrap={false} style={{ paddingHorizontal: 16 }}>
-            {FILTERS.map(({ id, name }) => (
-              <Chip key={id} role="radio" label={name} chosen={id === filter} onPress={() => setFilter(id)} />
-            ))}
-          </ChipRow>
-        </ScrollView>
+        <ChipStrip aria-label="Show">
+          {FILTERS.map(({ id, name }) => (
+            <Chip key={id} role="radio" label={name} chosen={id === filter} onPress={() => setFilter(id)} />
+          ))}
+        </ChipStrip>
       ) : null}
       {fault ? (
         <Notice kind="error" message={`Your projects could not be read. ${fault}`}>

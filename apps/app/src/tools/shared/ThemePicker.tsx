@@ -10,10 +10,9 @@ import {
   type Pack,
 } from '@puzzle-book/engine/words/packs/pack';
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
 import { Button, CENTERED_ROW, Touch } from '../../ui/Button';
 import { Hint } from '../../ui/Card';
-import { Chip, ChipRow } from '../../ui/Choice';
+import { Chip, ChipStrip } from '../../ui/Choice';
 import { Dialog, DialogButtons } from '../../ui/Dialog';
 import { Input } from '../../ui/Field';
 import { Icon } from '../../ui/Icon';
@@ -74,19 +73,17 @@ export function ThemePicker({ several, onPick, onClose }: Props) {
           value={query}
           onChangeText={setQuery}
         />
-        <ScrollView horizontal style={{ marginHorizontal: -16 }}>
-          <ChipRow role="radiogroup" aria-label="Category" wrap={false} style={{ paddingHorizontal: 16 }}>
-            {['all', ...AUDIENCES, ...categoriesOf(packs)].map((each) => (
-              <Chip
-                key={each}
-                role="radio"
-                label={capitalized(each)}
-                chosen={each === filter}
-                onPress={() => setFilter(each)}
-              />
-            ))}
-          </ChipRow>
-        </ScrollView>
+        <ChipStrip aria-label="Category">
+          {['all', ...AUDIENCES, ...categoriesOf(packs)].map((each) => (
+            <Chip
+              key={each}
+              role="radio"
+              label={capitalized(each)}
+              chosen={each === filter}
+              onPress={() => setFilter(each)}
+            />
+          ))}
+        </ChipStrip>
         <Hint>{counted(found.length, 'theme')} in English. The words and clues are model-written.</Hint>
         <Fault>{fault}</Fault>
       </Column>
