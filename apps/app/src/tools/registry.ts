@@ -1,6 +1,10 @@
 import { coloringFront } from './coloring/front';
 import { crosswordFront } from './crossword/front';
+import { cryptogramFront } from './cryptogram/front';
+import { fillInFront } from './fillin/front';
+import { mazeFront } from './maze/front';
 import { photoFront } from './photo/front';
+import { scrambleFront } from './scramble/front';
 import { sudokuFront } from './sudoku/front';
 import type { ToolFront } from './toolFront';
 import { wordSearchFront } from './wordsearch/front';
@@ -12,6 +16,10 @@ export const FRONTS = [
   wordSearchFront,
   sudokuFront,
   coloringFront,
+  mazeFront,
+  scrambleFront,
+  cryptogramFront,
+  fillInFront,
 ] as unknown as readonly ToolFront[];
 
 export function frontOf(toolId: string): ToolFront {

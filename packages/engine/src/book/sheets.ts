@@ -65,5 +65,6 @@ export const standIn = (tool: Tool): Sheet => ({
   note: '',
   instructions: '',
   puzzle: EMPTY_SQUARE,
+  wide: tool.withLines !== undefined,
   answer: isPictureTool(tool) ? null : EMPTY_SQUARE,
 });

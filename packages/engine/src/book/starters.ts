@@ -81,7 +81,7 @@ export const STARTERS: Starter[] = [
   {
     id: 'activity',
     name: 'Mixed activity book',
-    blurb: 'Four kinds of puzzle for children',
+    blurb: 'Five kinds of puzzle for children',
     book: {
       title: 'Rainy Day Puzzles',
       subtitle: 'Hours of fun for curious kids',
@@ -96,6 +96,8 @@ export const STARTERS: Starter[] = [
     sections: [
       ['wordsearch', 16, { size: 12 }],
       ['sudoku', 24, { kind: 'sudoku6', difficulty: 'easy' }],
+      ['maze', 16, { difficulty: 'easy', shape: 'round' }],
+      ['scramble', 8, { listClues: true }],
       ['crossword', 12, { size: 13, wordBank: true }],
     ],
   },

@@ -23,6 +23,8 @@ export const MIGRATIONS = [
     wordBank: false,
     starterLetters: false,
     listClues: false,
+    shape: 'square',
+    message: '',
     versions: 1,
     otherVersions: [],
   })),

@@ -20,6 +20,8 @@ export interface Sheet {
   /** Printed with the label, such as a level. May be empty. */
   note: string;
   instructions: string;
+  /** It is lines of text, so several on a page go one under another. */
+  wide?: boolean;
   puzzle: Block;
   /** A picture has none. */
   answer: Block | null;

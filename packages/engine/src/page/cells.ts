@@ -1,6 +1,7 @@
 // Letters and digits, optically centered in the cells of a grid.
 import type { Face } from './fonts';
-import type { Color, TextItem } from './model';
+import type { Color, Path, TextItem } from './model';
+import { line } from './shapes';
 import { glyphOf } from './text';
 
 export interface CellLetters {
@@ -39,4 +40,27 @@ export function tightestFit(face: Face, letters: string): number {
   const width = Math.max(...glyphs.map(({ left, right }) => right - left));
   const height = Math.max(...glyphs.map(({ top }) => top)) - Math.min(...glyphs.map(({ bottom }) => bottom));
   return Math.min(0.8, 0.92 / width, 0.96 / height);
+}
+
+/** The straight runs of cell edges that have this many squares beside them. Each ends `reach` past its corner. */
+export function cellEdges(grid: string[][], squares: 1 | 2, cell: number, reach: number): Path[] {
+  const has = (row: number, col: number) => (grid[row]?.[col] ? 1 : 0);
+  const side = Math.max(grid.length, grid[0].length);
+  const paths: Path[] = [];
+  for (const level of [true, false]) {
+    for (let across = 0; across <= side; across++) {
+      let from = -1;
+      for (let along = 0; along <= side; along++) {
+        const beside = level
+          ? has(across - 1, along) + has(across, along)
+          : has(along, across - 1) + has(along, across);
+        if (beside === squares && from < 0) from = along;
+        if (beside === squares || from < 0) continue;
+        const [at, start, end] = [across * cell, from * cell - reach, along * cell + reach];
+        paths.push(level ? line(start, at, end, at) : line(at, start, at, end));
+        from = -1;
+      }
+    }
+  }
+  return paths;
 }

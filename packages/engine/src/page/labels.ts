@@ -9,6 +9,7 @@ const ENGLISH = {
   down: 'Down',
   wordBank: 'Word bank',
   version: 'Version',
+  message: 'The unused letters, read from the top, begin with a message:',
 };
 
 export type Labels = typeof ENGLISH;
@@ -25,6 +26,7 @@ export const LABELS: Record<Language, Labels> = {
     down: 'Verticales',
     wordBank: 'Banco de palabras',
     version: 'Versión',
+    message: 'Las letras sobrantes, leídas desde arriba, empiezan con un mensaje:',
   },
   fr: {
     name: 'Nom',
@@ -34,6 +36,7 @@ export const LABELS: Record<Language, Labels> = {
     across: 'Horizontalement',
     down: 'Verticalement',
     wordBank: 'Banque de mots',
+    message: 'Les lettres restantes, lues depuis le haut, commencent par un message\u00a0:',
     version: 'Version',
   },
   de: {
@@ -44,6 +47,7 @@ export const LABELS: Record<Language, Labels> = {
     across: 'Waagerecht',
     down: 'Senkrecht',
     wordBank: 'Wortspeicher',
+    message: 'Die übrigen Buchstaben beginnen, von oben gelesen, mit einer Botschaft:',
     version: 'Version',
   },
 };

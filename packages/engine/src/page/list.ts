@@ -50,6 +50,8 @@ const HEIGHT_FOR_SECTIONS = 5;
 
 const MOST_COLUMNS = 5;
 const FEWEST_ROWS = 4;
+/** Among many sections, the rest of one at the top of a column would seem to have no heading. */
+const LONGEST_KEPT_TOGETHER = 8;
 
 /** A section in columns of its own, all under its heading. */
 function underHeading([heading, ...rows]: ListRow[], count: number): ListRow[][] {
@@ -91,9 +93,14 @@ export function setList(list: List, size: number, width: number, style: Style): 
   const sections = list.sections
     .filter((section) => section.entries.length > 0)
     .map((section): ListRow[] => {
-      const rows = section.entries.map((entry): ListRow => {
+      const rows = section.entries.map((entry, at, { length }): ListRow => {
         const lines = wrap(entry.text, regular, pitch - gap - indent);
-        return { entry, lines, height: (lines.length * LEADING + ENTRY_GAP) * size, keepWithNext: false };
+        return {
+          entry,
+          lines,
+          height: (lines.length * LEADING + ENTRY_GAP) * size,
+          keepWithNext: list.sections.length > 2 && length <= LONGEST_KEPT_TOGETHER && at < length - 1,
+        };
       });
       if (!section.heading) return rows;
       return [{ entry: null, lines: [section.heading], height: 2.4 * size, keepWithNext: true }, ...rows];

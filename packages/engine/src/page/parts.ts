@@ -1,4 +1,4 @@
-import type { Part } from './block';
+import type { Block, Part } from './block';
 import { group } from './model';
 
 export function stacked(top: Part, bottom: Part, gap: number): Part {
@@ -19,3 +19,12 @@ export function sideBySide(left: Part, right: Part, gap: number): Part {
     draw: () => [...left.draw(), group(left.width + gap, 0, right.draw())],
   };
 }
+
+/** The block, with a part under it on its first page. */
+export const withFooting =
+  (block: Block, footing: (width: number) => Part, gap: number): Block =>
+  (area, overflow) => {
+    const foot = footing(area.width);
+    const parts = block({ ...area, height: area.height - foot.height - gap }, overflow);
+    return parts && [stacked(parts[0], foot, gap), ...parts.slice(1)];
+  };

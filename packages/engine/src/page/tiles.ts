@@ -7,13 +7,14 @@ import { drawText, measure } from './text';
 export interface Tile {
   label: string;
   note: string;
+  wide?: boolean;
   block: Block;
 }
 
 /** The columns and rows that give `perPage` squares the most room. */
-function bestGrid(perPage: number, area: Size, gap: number, captionHeight: number) {
+function bestGrid(perPage: number, area: Size, gap: number, captionHeight: number, wide = false) {
   const grids = Array.from({ length: perPage }, (_, at) => at + 1)
-    .filter((columns) => perPage % columns === 0)
+    .filter((columns) => perPage % columns === 0 && (columns === 1 || !wide))
     .map((columns) => ({
       columns,
       width: (area.width + gap) / columns - gap,
@@ -29,7 +30,7 @@ export function tile(tiles: readonly Tile[], perPage: number, area: Size, style:
   const note = { face: style.regular, size, minor: true };
   const captionHeight = size * 1.7;
   const gap = Math.max(10, Math.min(area.width, area.height) / (perPage > 6 ? 36 : 22));
-  const cell = bestGrid(perPage, area, gap, captionHeight);
+  const cell = bestGrid(perPage, area, gap, captionHeight, tiles[0].wide);
 
   const parts: Part[] = [];
   for (const each of tiles) {

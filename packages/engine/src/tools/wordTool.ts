@@ -37,6 +37,8 @@ export interface WordTool<Payload extends WordPayload = WordPayload> extends Too
   /** How many words of a theme suit these settings, and the most letters that one may have. */
   appetite(payload: Payload): { words: number; longest: number };
   showsClues(payload: Payload): boolean;
+  /** Whether the page keeps the words back, so that a word bank would help. */
+  hidesWords(payload: Payload): boolean;
   standardInstructions(payload: Payload): string;
 }
 

@@ -8,16 +8,19 @@ const SCRIPTS = [
   { uses: /[\u0400-\u052f]/, letters: 'АБВГДЕЖЗИКЛМНОПРСТУФХЦЧШ' },
 ];
 
+/** Every letter of the scripts that these capitals are in. */
+export function alphabetOf(own: string, language: Language): string {
+  const scripts = SCRIPTS.filter(({ uses }) => uses.test(own)).map(({ letters }) => letters);
+  return [...new Set(scripts.join('') + (language === 'es' && /[A-Z]/.test(own) ? 'Ñ' : '') + own)].join('');
+}
+
 /**
  * The letters to fill a grid with; one that repeats is drawn more often. The list's own letters weigh about
  * as much as the alphabet, so the words do not stand out as the only vowels among Qs and Xs.
  */
 export function fillAlphabet(gridWords: readonly string[], { language }: Spelling): string {
   const own = gridWords.join('');
-  const scripts = SCRIPTS.filter(({ uses }) => uses.test(own)).map(({ letters }) => letters);
-  const alphabet = [
-    ...new Set(scripts.join('') + (language === 'es' && /[A-Z]/.test(own) ? 'Ñ' : '') + own),
-  ].join('');
+  const alphabet = alphabetOf(own, language);
   return alphabet.repeat(Math.ceil(own.length / alphabet.length)) + own;
 }
 

@@ -3,11 +3,10 @@ import en from 'naughty-words/en.json';
 import es from 'naughty-words/es.json';
 import fr from 'naughty-words/fr.json';
 import ru from 'naughty-words/ru.json';
+import OUR_OWN from './ownBlocked.json';
 import { gridSpelling, wordFault, type Spelling } from './spelling';
 
 const SHORTEST_BLOCKED = 3;
-const OUR_OWN =
-  'KKK NAZI HITLER PISS CRAP DAMN ARSE FUK FCK WTF DYKE GOOK CHINK WOP PAKI RETARD JAP PEDO'.split(' ');
 const BY_LANGUAGE = { en: [], es, fr, de };
 
 const known = new Map<string, readonly string[]>();

@@ -35,7 +35,7 @@ function ClassPanel<Payload extends WordPayload>({
         />
       ) : null}
       {Own ? <Own {...props} /> : null}
-      {tool.showsClues(payload) ? (
+      {tool.hidesWords(payload) ? (
         <Toggle
           label="Word bank"
           hint="A box of the answers to choose from"

@@ -8,6 +8,7 @@ import { Input, type InputHandle } from '../../ui/Field';
 import { Column, Fault, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { TOUCH, usePalette } from '../../ui/theme';
+import { ClueSuggestions } from './ClueSuggestions';
 
 export interface RowActions {
   edit: (at: number, change: Partial<Entry>) => void;
@@ -24,6 +25,8 @@ interface Props extends Entry {
   isNew: boolean;
   isOpen: boolean;
   focus?: keyof Entry;
+  /** Suggestions are in English only. */
+  suggests: boolean;
   wordFault?: string;
   clueFault?: string;
   actions: RowActions;
@@ -31,7 +34,7 @@ interface Props extends Entry {
 
 const GIVEN_AWAY = 'This clue contains its own answer';
 
-function Fields({ at, word, clue, isNew, focus, wordFault, clueFault, actions }: Props) {
+function Fields({ at, word, clue, isNew, focus, suggests, wordFault, clueFault, actions }: Props) {
   // The list holds tidy text. A field keeps what was typed, or no space could ever be entered.
   const [typed, setTyped] = useState<Entry>({ word, clue });
   const wordField = useRef<InputHandle>(null);
@@ -85,6 +88,9 @@ function Fields({ at, word, clue, isNew, focus, wordFault, clueFault, actions }:
         style={{ marginRight: TOUCH + 4 }}
       />
       <Fault>{clueFault}</Fault>
+      {suggests && word.length > 1 && !wordFault ? (
+        <ClueSuggestions word={word} onPick={(picked) => actions.edit(at, { clue: picked })} />
+      ) : null}
     </Column>
   );
 }

@@ -20,7 +20,7 @@ interface Props {
 
 /** Words with their clues. A row is open while it is being edited, has a fault or lacks something. */
 export function EntryRows({ session, problems, blocking, pathOf }: Props) {
-  const { entries } = wordPuzzleOf(session);
+  const { entries, payload } = wordPuzzleOf(session);
   const withLine = useFaultWithLine(session);
   const [editing, setEditing] = useState<{ at: number; focus?: keyof Entry }>();
   const faults = new Map(
@@ -77,6 +77,7 @@ export function EntryRows({ session, problems, blocking, pathOf }: Props) {
           <EntryRow
             key={at}
             {...{ at, word, clue, wordFault, clueFault, actions }}
+            suggests={payload.language === 'en'}
             isNew={at === entries.length}
             isOpen={at === editing?.at || !word || !clue || Boolean(wordFault ?? clueFault)}
             focus={at === editing?.at ? editing.focus : undefined}

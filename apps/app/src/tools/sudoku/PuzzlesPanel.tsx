@@ -1,14 +1,14 @@
 import { TECHNIQUES } from '@puzzle-book/engine/tools/sudoku/grade';
-import { SUDOKU_LABELS } from '@puzzle-book/engine/tools/sudoku/layout';
+import { BATCH_LABELS, COUNT, DIFFICULTIES } from '@puzzle-book/engine/tools/levels';
 import { hasLevels, KIND_IDS, KINDS, standardOf } from '@puzzle-book/engine/tools/sudoku/puzzle';
-import { COUNT, DIFFICULTIES, levelsOf, type SudokuPayload } from '@puzzle-book/engine/tools/sudoku/settings';
+import { levelsOf, type SudokuPayload } from '@puzzle-book/engine/tools/sudoku/settings';
 import { Choice } from '../../ui/Choice';
 import { Column, Labeled, Row } from '../../ui/layout';
 import { Stepper } from '../../ui/Stepper';
 import { Text } from '../../ui/Text';
 import type { PanelProps } from '../toolFront';
 
-const NAMES = { ...SUDOKU_LABELS.en, mixed: 'Mixed' };
+const NAMES = { ...BATCH_LABELS.en, mixed: 'Mixed' };
 
 /** By the hardest technique that a level allows. */
 const NEEDS: Record<string, string> = {

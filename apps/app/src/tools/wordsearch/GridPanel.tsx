@@ -1,25 +1,17 @@
-import { DIRECTIONS, type Direction } from '@puzzle-book/engine/tools/wordsearch/puzzle';
 import { GRID_SIZES, type WordSearchPayload } from '@puzzle-book/engine/tools/wordsearch/settings';
-import { Chip, ChipRow, Choice } from '../../ui/Choice';
-import { Labeled } from '../../ui/layout';
+import { wordSearchTool } from '@puzzle-book/engine/tools/wordsearch/tool';
+import { Choice } from '../../ui/Choice';
 import { LanguageFields } from '../shared/LanguageFields';
 import { offeredSizes } from '../shared/offeredSizes';
+import { OptionFields } from '../shared/OptionFields';
 import { faultOf, type PanelProps } from '../toolFront';
 
-const DIRECTION_NAMES: Record<Direction, string> = {
-  horizontal: 'Horizontal',
-  vertical: 'Vertical',
-  diagonal: 'Diagonal',
-  backwards: 'Backwards',
-};
+const OPTIONS = ['directions', 'shape', 'message'].flatMap((wanted) =>
+  wordSearchTool.options.filter(({ key }) => key === wanted),
+);
 
 export function GridPanel({ session, payload, problems }: PanelProps<WordSearchPayload>) {
-  const { directions } = payload;
   const { sizes, hint } = offeredSizes(session, GRID_SIZES, (gridSize) => ({ gridSize }), payload.gridSize);
-  const toggle = (toggled: Direction) =>
-    session.set({
-      directions: DIRECTIONS.filter((each) => directions.includes(each) !== (each === toggled)),
-    });
 
   return (
     <>
@@ -31,19 +23,12 @@ export function GridPanel({ session, payload, problems }: PanelProps<WordSearchP
         value={payload.gridSize}
         onChange={(gridSize) => session.set({ gridSize })}
       />
-      <Labeled label="Directions" fault={faultOf(problems, 'directions')}>
-        <ChipRow role="group" aria-label="Directions">
-          {DIRECTIONS.map((direction) => (
-            <Chip
-              key={direction}
-              role="checkbox"
-              label={DIRECTION_NAMES[direction]}
-              chosen={directions.includes(direction)}
-              onPress={() => toggle(direction)}
-            />
-          ))}
-        </ChipRow>
-      </Labeled>
+      <OptionFields
+        options={OPTIONS}
+        payload={payload}
+        faultOf={(key) => faultOf(problems, key)}
+        onChange={session.set}
+      />
       <Choice
         label="Letter case"
         options={[true, false]}

@@ -1,4 +1,5 @@
-import { entriesOf, type WordSearchPayload } from '@puzzle-book/engine/tools/wordsearch/settings';
+import { entriesOf } from '@puzzle-book/engine/tools/wordsAndClues';
+import type { WordSearchPayload } from '@puzzle-book/engine/tools/wordsearch/settings';
 import { Toggle } from '../../ui/Choice';
 import type { PanelProps } from '../toolFront';
 

@@ -1,12 +1,12 @@
 import { mdiTextSearch } from '@mdi/js';
-import type { WordSearchPayload } from '@puzzle-book/engine/tools/wordsearch/settings';
+import { WORD_COUNT, type WordSearchPayload } from '@puzzle-book/engine/tools/wordsearch/settings';
 import { wordSearchTool } from '@puzzle-book/engine/tools/wordsearch/tool';
 import { classTab } from '../shared/ClassPanel';
 import { styleTab } from '../shared/StylePanel';
+import { wordsTab } from '../shared/WordsPanel';
 import type { ToolFront } from '../toolFront';
 import { GridPanel } from './GridPanel';
 import { ListClues } from './ListClues';
-import { WordsPanel } from './WordsPanel';
 
 export const wordSearchFront: ToolFront<WordSearchPayload> = {
   tool: wordSearchTool,
@@ -14,8 +14,8 @@ export const wordSearchFront: ToolFront<WordSearchPayload> = {
   icon: mdiTextSearch,
   colors: { ink: '#1E6B3C', wash: '#DDF0E3' },
   tabs: [
-    { name: 'Words', fields: ['words', 'clues'], Panel: WordsPanel },
-    { name: 'Grid', fields: ['directions'], Panel: GridPanel },
+    wordsTab(WORD_COUNT),
+    { name: 'Grid', fields: ['directions', 'message'], Panel: GridPanel },
     styleTab(),
     classTab(ListClues),
   ],

@@ -4,8 +4,8 @@ import { finish } from '../../core/job';
 import { createRandom, shuffle } from '../../core/random';
 import { makePuzzle, withSettings } from '../make';
 import { problemsOf } from '../validation';
-import { linkable } from './generate';
-import { lettersOf } from './puzzle';
+import { linkable } from '../../crossing/generate';
+import { lettersOf } from '../../crossing/puzzle';
 import { crosswordTool as tool } from './tool';
 
 const entries = (words) => words.map((word) => ({ word, clue: 'A hint' }));

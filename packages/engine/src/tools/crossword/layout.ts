@@ -8,8 +8,8 @@ import { tidyText, type Entry } from '../../words/entries';
 import { gridSpelling } from '../../words/spelling';
 import { wordFaults } from '../wordList';
 import { worksheets, type Worksheet } from '../worksheet';
-import { emptyGrid, gridFigure } from './layoutGrid';
-import { DIRS, type Placement } from './puzzle';
+import { emptyGrid, gridFigure } from '../../crossing/layoutGrid';
+import { DIRS, type Placement } from '../../crossing/puzzle';
 import { largestSize, type CrosswordPayload } from './settings';
 
 const INSTRUCTIONS: Record<Language, string> = {
@@ -41,12 +41,16 @@ function layOutPuzzle(payload: CrosswordPayload, layout: Placement[], style: Sty
   const answers = listOf('words', ({ word }) => tidyText(word));
   return {
     puzzle: figureWithList(
-      gridFigure(layout, payload.starterLetters ? 'starters' : 'none', style),
+      gridFigure(layout, { given: payload.starterLetters ? layout : [], numbered: true }, style),
       clues,
       style,
     ),
     answer: (area, overflow) =>
-      figureWithListIfRoom(gridFigure(layout, 'all', style), answers, style)(area, overflow),
+      figureWithListIfRoom(
+        gridFigure(layout, { given: 'all', numbered: true }, style),
+        answers,
+        style,
+      )(area, overflow),
     sought: placed,
   };
 }

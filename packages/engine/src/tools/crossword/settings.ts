@@ -3,7 +3,8 @@ import type { Entry } from '../../words/entries';
 import { rule, type Problem } from '../validation';
 import { clueProblems, countProblems, MOST_WORDS_HELD, wordProblems } from '../wordList';
 import { WORD_DEFAULTS, wordSchema, type WordPayload } from '../wordTool';
-import { DIRS, ENTRY_COUNT, SIZE, type Crossword } from './puzzle';
+import { layoutField } from '../../crossing/schema';
+import { ENTRY_COUNT, SIZE, type Crossword } from '../../crossing/puzzle';
 
 export interface CrosswordPayload extends WordPayload<Crossword>, Crossword {
   /** As typed. */
@@ -41,8 +42,6 @@ function problems(payload: CrosswordPayload): Problem[] {
   ];
 }
 
-const whole = number().integer().required();
-
 export const schema = wordSchema(
   {
     entries: array(object({ word: string().defined(), clue: string().defined() }).required())
@@ -52,18 +51,5 @@ export const schema = wordSchema(
     autoSize: boolean().required(),
     longSearch: boolean().required(),
   },
-  {
-    layout: array(
-      object({
-        word: string().required(),
-        row: whole,
-        col: whole,
-        dir: string().oneOf(DIRS).required(),
-        number: whole,
-      }).required(),
-    )
-      .max(ENTRY_COUNT.most)
-      .nullable()
-      .defined(),
-  },
+  { layout: layoutField },
 ).test(rule(problems));

@@ -6,16 +6,18 @@ import { among, option, SWITCH } from '../options';
 import { classOptions, wordOptions, type WordTool } from '../wordTool';
 import { IN_BOOKS } from './inBooks';
 import { EXAMPLE } from './example';
-import { generateCrossword, linkable, signatureOf, type CrosswordRules } from './generate';
+import { generateCrossword, hopelessIn, signatureOf, type CrosswordRules } from '../../crossing/generate';
 import { instructionsOf, layoutCrossword } from './layout';
-import { extentOf, SIZE, type Crossword } from './puzzle';
+import { extentOf, SIZE, type Crossword } from '../../crossing/puzzle';
 import { BLANK, DEFAULTS, GRID_SIZES, largestSize, schema, type CrosswordPayload } from './settings';
-import { verifyCrossword } from './verify';
+import { verifyCrossword } from '../../crossing/verify';
+
+const LONG_SEARCH = 10;
 
 const rulesOf = (payload: CrosswordPayload): CrosswordRules => ({
   words: payload.entries.map(({ word }) => gridSpelling(word, payload)),
   size: payload.autoSize ? 'auto' : payload.gridSize,
-  longSearch: payload.longSearch,
+  effort: payload.longSearch ? LONG_SEARCH : 1,
 });
 
 function remediesOf(payload: CrosswordPayload): Warning<CrosswordPayload>['remedies'] {
@@ -69,15 +71,11 @@ export const crosswordTool: WordTool<CrosswordPayload> = {
   },
   report(payload) {
     const { words } = rulesOf(payload);
-    const joined = linkable(words);
     const { summary, warnings } = reportOn(payload, payload.entries, {
       showsClues: true,
       signatureOf,
       remedies: remediesOf(payload),
-      hopeless: {
-        words: payload.unplaced.filter((word) => !joined.includes(word)),
-        reason: 'No word in the grid has a letter to share',
-      },
+      hopeless: hopelessIn(words, payload),
     });
     return { summary: `${summary} · ${payload.gridSize}×${payload.gridSize}`, warnings };
   },
@@ -94,5 +92,6 @@ export const crosswordTool: WordTool<CrosswordPayload> = {
     };
   },
   showsClues: () => true,
+  hidesWords: () => true,
   standardInstructions: instructionsOf,
 };

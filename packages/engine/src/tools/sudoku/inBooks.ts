@@ -1,6 +1,5 @@
-import { childSeed } from '../../core/random';
+import { headingWithLevel, singlesOf } from '../levels';
 import type { InBooks } from '../tool';
-import { SUDOKU_LABELS } from './layout';
 import { geometryOf, hasLevels } from './puzzle';
 import { levelOf, levelsOf, type SudokuPayload } from './settings';
 
@@ -12,16 +11,8 @@ const HOW_TO_PLAY = {
 };
 
 export const IN_BOOKS: InBooks<SudokuPayload> = {
-  heading: ({ kind, difficulty, language }) =>
-    hasLevels(kind) && difficulty !== 'mixed' ? `Sudoku: ${SUDOKU_LABELS[language][difficulty]}` : 'Sudoku',
+  heading: (payload) => (hasLevels(payload.kind) ? headingWithLevel('Sudoku', payload) : 'Sudoku'),
   howToPlay: ({ kind, language }) => HOW_TO_PLAY[language].replace('#', String(geometryOf(kind).size)),
   nth: (payload, at, count) => ({ count: 1, difficulty: levelOf({ ...payload, count }, at) }),
-  singles: (payload) =>
-    levelsOf(payload).map((difficulty, at) => ({
-      ...payload,
-      difficulty,
-      count: 1,
-      seed: at === 0 ? payload.seed : childSeed(payload.seed, at),
-      puzzles: payload.puzzles.slice(at, at + 1),
-    })),
+  singles: (payload) => singlesOf(payload, levelsOf(payload)),
 };

@@ -1,22 +1,15 @@
-import type { Language } from '../../core/language';
 import type { Printout } from '../../page/block';
 import { figureAlone } from '../../page/figure';
 import type { Style } from '../../page/style';
 import { tidyText } from '../../words/entries';
+import { BATCH_LABELS } from '../levels';
 import { gridFigure } from './layoutGrid';
-import { geometryOf, hasLevels, type Level } from './puzzle';
+import { geometryOf, hasLevels } from './puzzle';
 import { levelsOf, type SudokuPayload } from './settings';
-
-export const SUDOKU_LABELS: Record<Language, Record<Level | 'number', string>> = {
-  en: { number: 'No.', easy: 'Easy', medium: 'Medium', hard: 'Hard', expert: 'Expert' },
-  es: { number: 'N.º', easy: 'Fácil', medium: 'Medio', hard: 'Difícil', expert: 'Experto' },
-  fr: { number: 'Nº', easy: 'Facile', medium: 'Moyen', hard: 'Difficile', expert: 'Expert' },
-  de: { number: 'Nr.', easy: 'Leicht', medium: 'Mittel', hard: 'Schwer', expert: 'Experte' },
-};
 
 export function layoutSudoku(payload: SudokuPayload, style: Style): Printout {
   const { kind, puzzles, perPage, answersPerPage } = payload;
-  const labels = SUDOKU_LABELS[payload.language];
+  const labels = BATCH_LABELS[payload.language];
   const geometry = geometryOf(kind);
   const emptyPage = () =>
     levelsOf(payload)

@@ -1,9 +1,6 @@
+import type { Level } from '../levels';
 import { boxedGeometry, type Geometry } from './geometry';
 import type { TechniqueId } from './grade';
-
-export const LEVELS = ['easy', 'medium', 'hard', 'expert'] as const;
-
-export type Level = (typeof LEVELS)[number];
 
 /** An empty cell is 0. */
 export interface Sudoku {

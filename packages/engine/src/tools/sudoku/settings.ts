@@ -1,19 +1,14 @@
 import { array, mixed, number, object, string } from 'yup';
 import { ANSWER_DENSITIES } from '../../page/block';
-import type { BasePayload } from '../tool';
+import { COUNT, GRADED_FIELDS, levelAt, LEVELS, type Graded, type Level } from '../levels';
 import { BASE_DEFAULTS, BASE_FIELDS, titleRule } from '../validation';
 import { TECHNIQUE_IDS } from './grade';
-import { hasLevels, KIND_IDS, LEVELS, type KindId, type Level, type Sudoku } from './puzzle';
+import { hasLevels, KIND_IDS, type KindId, type Sudoku } from './puzzle';
 
-export const DIFFICULTIES = [...LEVELS, 'mixed'] as const;
-export const COUNT = { least: 1, most: 50 } as const;
 export const PER_PAGE = [1, 2, 4, 6];
 
-export interface SudokuPayload extends BasePayload {
+export interface SudokuPayload extends Graded {
   kind: KindId;
-  /** `mixed` rises from Easy to Expert. A kind with one level ignores this. */
-  difficulty: (typeof DIFFICULTIES)[number];
-  count: number;
   perPage: number;
   /** At most. */
   answersPerPage: number;
@@ -34,12 +29,9 @@ export const DEFAULTS: SudokuPayload = {
   ...BLANK,
 };
 
-export function levelOf({ kind, difficulty, count }: SudokuPayload, at: number): Level {
-  if (!hasLevels(kind)) return 'easy';
-  if (difficulty !== 'mixed') return difficulty;
-  // Equal shares, except that even two puzzles reach Expert.
-  return LEVELS[at > 0 && at === count - 1 ? LEVELS.length - 1 : Math.floor((at * LEVELS.length) / count)];
-}
+/** A kind with one level ignores the difficulty. */
+export const levelOf = (payload: SudokuPayload, at: number): Level =>
+  hasLevels(payload.kind) ? levelAt(payload, at) : 'easy';
 
 export const levelsOf = (payload: SudokuPayload): Level[] =>
   Array.from({ length: payload.count }, (_, at) => levelOf(payload, at));
@@ -53,8 +45,7 @@ const digitRows = mixed(
 export const schema = object({
   ...BASE_FIELDS,
   kind: string().oneOf(KIND_IDS).required(),
-  difficulty: string().oneOf(DIFFICULTIES).required(),
-  count: number().integer().min(COUNT.least).max(COUNT.most).required(),
+  ...GRADED_FIELDS,
   perPage: number().oneOf(PER_PAGE).required(),
   answersPerPage: number().oneOf(ANSWER_DENSITIES).required(),
   puzzles: array(

@@ -1,22 +1,13 @@
-import { counted } from '../../core/counted';
 import { childSeed } from '../../core/random';
 import { ANSWER_DENSITIES } from '../../page/block';
-import { among, option, ranging } from '../options';
+import { gradedOptions, reportOnBatch } from '../levels';
+import { among, option } from '../options';
 import type { Tool } from '../tool';
 import { IN_BOOKS } from './inBooks';
 import { generateSudoku } from './generate';
 import { layoutSudoku } from './layout';
 import { geometryOf, KIND_IDS, KINDS, standardOf } from './puzzle';
-import {
-  BLANK,
-  COUNT,
-  DEFAULTS,
-  DIFFICULTIES,
-  levelsOf,
-  PER_PAGE,
-  schema,
-  type SudokuPayload,
-} from './settings';
+import { BLANK, DEFAULTS, levelsOf, PER_PAGE, schema, type SudokuPayload } from './settings';
 import { sudokuFault } from './verify';
 
 const isSame = (one: number[][], other: number[][]) =>
@@ -32,8 +23,7 @@ export const sudokuTool: Tool<SudokuPayload> = {
       'Grid',
       among(KIND_IDS, (id) => KINDS[id].name),
     ),
-    option('difficulty', 'Difficulty', among(DIFFICULTIES), { hint: 'Mixed rises from Easy to Expert' }),
-    option('count', 'Number of puzzles', ranging(COUNT), { scope: 'alone' }),
+    ...gradedOptions<SudokuPayload>(),
     option('perPage', 'Puzzles per page', among(PER_PAGE)),
     option('answersPerPage', 'Answers per page', among([...ANSWER_DENSITIES].reverse()), { hint: 'At most' }),
   ],
@@ -66,10 +56,6 @@ export const sudokuTool: Tool<SudokuPayload> = {
       return fault ? [`Puzzle ${at + 1} ${fault}.`] : [];
     });
   },
-  report({ puzzles, count }) {
-    if (puzzles.length >= count) return { summary: counted(puzzles.length, 'puzzle'), warnings: [] };
-    const summary = `${puzzles.length} of ${counted(count, 'puzzle')}`;
-    return { summary, warnings: [{ message: `Stopped at ${summary}. These are kept`, remedies: [] }] };
-  },
+  report: reportOnBatch,
   layout: layoutSudoku,
 };

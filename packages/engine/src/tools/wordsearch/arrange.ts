@@ -125,7 +125,8 @@ export function liftOneOf(board: Board, cells: number[], random: Random): boolea
   return through.length > 0;
 }
 
-export function* arrange(board: Board, findStrays: FindStrays, random: Random): Job<void> {
+/** `room` is the number of cells that the words may have. */
+export function* arrange(board: Board, room: number, findStrays: FindStrays, random: Random): Job<void> {
   const { words, slots, size } = board;
   const longestFirst = words
     .map((_, word) => word)
@@ -144,7 +145,7 @@ export function* arrange(board: Board, findStrays: FindStrays, random: Random): 
     }
   }
 
-  const roomy = words.reduce((sum, word) => sum + word.length, 0) <= ROOMY * size * size;
+  const roomy = words.reduce((sum, word) => sum + word.length, 0) <= ROOMY * room;
   const lay = roomy ? spread : pack;
   const before = slots.slice();
   let best = { slots: slots.slice(), absent: words.length };

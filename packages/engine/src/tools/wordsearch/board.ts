@@ -25,6 +25,8 @@ export interface Board {
   rowsUsed: Int32Array;
   rowsWith: Int32Array;
   directionUses: Int32Array;
+  /** In a shaped grid, how many letters each slot has room for. */
+  reach: Uint8Array | null;
   usedCells: number;
   /** Where `findSlots` puts its results. */
   found: Int32Array;
@@ -32,7 +34,24 @@ export interface Board {
   work: number;
 }
 
-export function createBoard(words: readonly string[], size: number, steps: readonly Step[]): Board {
+function reachIn(cells: readonly boolean[], size: number, steps: readonly Step[]): Uint8Array {
+  const reach = new Uint8Array(cells.length << 3);
+  cells.forEach((_, cell) =>
+    steps.forEach(([dr, dc], direction) => {
+      let [row, col] = [Math.floor(cell / size), cell % size];
+      for (; col >= 0 && col < size && cells[row * size + col]; row += dr, col += dc)
+        reach[(cell << 3) | direction]++;
+    }),
+  );
+  return reach;
+}
+
+export function createBoard(
+  words: readonly string[],
+  size: number,
+  steps: readonly Step[],
+  cells?: readonly boolean[],
+): Board {
   const alphabet = [...new Set(words.join(''))];
   const strides = Int32Array.from(steps, ([dr, dc]) => dr * size + dc);
   return {
@@ -49,6 +68,7 @@ export function createBoard(words: readonly string[], size: number, steps: reado
     rowsUsed: new Int32Array(size),
     rowsWith: new Int32Array(alphabet.length * size),
     directionUses: new Int32Array(steps.length),
+    reach: cells ? reachIn(cells, size, steps) : null,
     usedCells: 0,
     found: new Int32Array(size * size * steps.length),
     work: 0,
@@ -106,7 +126,7 @@ export function covers(board: Board, word: number, cell: number): boolean {
 
 /** Lists in `board.found` the slots where the word meets at most `clashes` (0 to 2) wrong letters. */
 export function findSlots(board: Board, word: number, clashes: number): number {
-  const { size, steps, rowsUsed, rowsWith, found } = board;
+  const { size, steps, rowsUsed, rowsWith, found, reach } = board;
   const maskStarts = board.maskStarts[word];
   const length = maskStarts.length;
   const fitting = (1 << (size - length + 1)) - 1;
@@ -132,7 +152,8 @@ export function findSlots(board: Board, word: number, clashes: number): number {
       }
       work += at + 1;
       for (let cell = start * size; open !== 0; open >>>= 1, cell++, work++) {
-        if (open & 1) found[count++] = (cell << 3) | direction;
+        if (open & 1 && (reach === null || reach[(cell << 3) | direction] >= length))
+          found[count++] = (cell << 3) | direction;
       }
     }
   }

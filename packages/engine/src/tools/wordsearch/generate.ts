@@ -1,3 +1,4 @@
+import { chunks } from '../../core/chunks';
 import { UserError } from '../../core/errors';
 import type { Job } from '../../core/job';
 import { createRandom, shuffle, type Random } from '../../core/random';
@@ -9,15 +10,37 @@ import { strayFinder, type FindStrays } from './strays';
 const REDRAW_ROUNDS = 4;
 const FILL_WORK_LIMIT = 8_000_000;
 
-/** Fills the empty cells so that no stray word can be read. Where no letter will do, a word gives way. */
-function* fill(board: Board, findStrays: FindStrays, alphabet: string, random: Random): Job<Uint16Array> {
+const MOST_MESSAGE_WORK = 30_000_000;
+const MOST_MESSAGE_TRIES = 60;
+
+/**
+ * Fills the empty cells so that no stray word can be read. Where no letter will do, a word gives way. That
+ * would shift a message, so with one the result is then `null`.
+ */
+function* fill(
+  board: Board,
+  { cells: shape, message = '' }: WordSearchRules,
+  findStrays: FindStrays,
+  alphabet: string,
+  random: Random,
+): Job<Uint16Array | null> {
   const draw = () => alphabet.charCodeAt(random.below(alphabet.length));
   const distinct = [...new Set(alphabet)].map((letter) => letter.charCodeAt(0));
-  const letters = board.letters.map((letter) => (letter === EMPTY ? draw() : letter));
+  const spelling = new Set<number>();
+  const letters = board.letters.map((letter, cell) => {
+    if (letter !== EMPTY || shape?.[cell] === false) return letter;
+    return spelling.size < message.length ? message.charCodeAt(spelling.add(cell).size - 1) : draw();
+  });
+  if (spelling.size < message.length) {
+    throw new UserError(
+      `The words leave ${spelling.size} cells, and the message has ${message.length} letters. Shorten it, or use a larger grid.`,
+    );
+  }
   const workLimit = board.work + FILL_WORK_LIMIT;
 
   const redraw = (cell: number) =>
     board.letters[cell] === EMPTY &&
+    !spelling.has(cell) &&
     [draw(), ...shuffle(distinct, random)].some((letter) => {
       letters[cell] = letter;
       return findStrays(letters, cell).length === 0;
@@ -36,25 +59,23 @@ function* fill(board: Board, findStrays: FindStrays, alphabet: string, random: R
         );
       }
       const stillThere = cells.every((cell, place) => letters[cell] === spelled[at][place]);
-      if (stillThere && !cells.some(redraw) && round > REDRAW_ROUNDS) liftOneOf(board, cells, random);
+      if (stillThere && !cells.some(redraw) && round > REDRAW_ROUNDS) {
+        if (message) return null;
+        liftOneOf(board, cells, random);
+      }
       if (at % 8 === 7) yield 1;
     }
   }
   return letters;
 }
 
-/** Fill letters are drawn from `alphabet`. Words that find no place are returned in `unplaced`. */
-export function* generateWordSearch(rules: WordSearchRules, alphabet: string, seed: number): Job<WordSearch> {
-  const { words, size } = rules;
-  const random = createRandom(seed);
-  const board = createBoard(words, size, stepsOf(rules.directions));
-  const findStrays = strayFinder(board, [words, rules.blocked]);
-  yield* arrange(board, findStrays, random);
-  const letters = yield* fill(board, findStrays, alphabet, random);
+function puzzleOf(board: Board, words: readonly string[], letters: Uint16Array): WordSearch {
+  const { size } = board;
   return {
-    grid: Array.from({ length: size }, (_, row) => [
-      ...String.fromCharCode(...letters.subarray(row * size, (row + 1) * size)),
-    ]),
+    grid: chunks(
+      Array.from(letters, (letter) => (letter === EMPTY ? '' : String.fromCharCode(letter))),
+      size,
+    ),
     placements: words.flatMap((word, at) => {
       const slot = board.slots[at];
       if (slot === NOWHERE) return [];
@@ -63,4 +84,20 @@ export function* generateWordSearch(rules: WordSearchRules, alphabet: string, se
     }),
     unplaced: words.filter((_, at) => board.slots[at] === NOWHERE),
   };
+}
+
+/** Fill letters are drawn from `alphabet`. Words that find no place are returned in `unplaced`. */
+export function* generateWordSearch(rules: WordSearchRules, alphabet: string, seed: number): Job<WordSearch> {
+  const { words, size, cells, message = '' } = rules;
+  const random = createRandom(seed);
+  const room = (cells?.filter(Boolean).length ?? size * size) - message.length;
+  for (let [tries, work] = [0, 0]; tries < MOST_MESSAGE_TRIES && work < MOST_MESSAGE_WORK; tries++) {
+    const board = createBoard(words, size, stepsOf(rules.directions), cells);
+    const findStrays = strayFinder(board, [words, rules.blocked]);
+    yield* arrange(board, room, findStrays, random);
+    const letters = yield* fill(board, rules, findStrays, alphabet, random);
+    if (letters) return puzzleOf(board, words, letters);
+    work += board.work;
+  }
+  throw new UserError('The message keeps spelling a word of the list, or a rude one. Reword it.');
 }

@@ -1,9 +1,11 @@
-import { drawCells, tightestFit } from '../../page/cells';
+import { chunks } from '../../core/chunks';
+import { cellsOfShape } from '../../core/silhouettes';
+import { cellEdges, drawCells, tightestFit } from '../../page/cells';
 import type { Figure } from '../../page/figure';
 import { BLACK, group, type Item, type Path } from '../../page/model';
 import { capsule, HAIRLINE, joined, rectangle, stroked } from '../../page/shapes';
 import { SMALLEST_TYPE, type Style } from '../../page/style';
-import { frameDepth } from '../../page/themes';
+import { frameDepth, scaled } from '../../page/themes';
 import { lowerCaseLetter } from '../../words/spelling';
 import type { Placement } from './puzzle';
 import type { WordSearchPayload } from './settings';
@@ -19,9 +21,17 @@ const LARGEST_CELL = 54;
 const CAPSULE_RADIUS = { straight: 0.41, diagonal: 0.345 };
 const RING_RADIUS = 0.46;
 
+function emptyGrid({ shape, gridSize }: WordSearchPayload): string[][] {
+  const cells = shape === 'square' ? Array<boolean>(gridSize ** 2).fill(true) : cellsOfShape(shape, gridSize);
+  return chunks(
+    cells.map((isCell) => (isCell ? EMPTY_CELL : '')),
+    gridSize,
+  );
+}
+
 export function gridFigure(payload: WordSearchPayload, side: 'puzzle' | 'answer', style: Style): Figure {
-  const { grid, gridSize, placements, upperCase, starterLetters } = payload;
-  const capitals = grid ?? Array.from({ length: gridSize }, () => Array<string>(gridSize).fill(EMPTY_CELL));
+  const { grid, gridSize, shape, placements, upperCase, starterLetters } = payload;
+  const capitals = grid ?? emptyGrid(payload);
   const rows = upperCase ? capitals : capitals.map((row) => row.map(lowerCaseLetter));
   // With the widest and deepest usual letters, so that whether a size fits does not hang on the seed.
   const letters = [...new Set((upperCase ? 'WQ' : 'mjl') + rows.map((row) => row.join('')).join(''))].join(
@@ -42,7 +52,17 @@ export function gridFigure(payload: WordSearchPayload, side: 'puzzle' | 'answer'
     const size = Math.max(smallest, cell * easy);
     const body = upperCase ? face.capHeight : face.xHeight * 1.1;
     const type = { face, size, cell, body, color: grid ? BLACK : FILL_GRAY };
-    const framed = (items: Item[]) => [...style.theme.frame(width, width), group(inset, inset, items)];
+    const framed = (items: Item[]) =>
+      shape === 'square'
+        ? [...style.theme.frame(width, width), group(inset, inset, items)]
+        : [
+            group(inset, inset, [
+              stroked(joined(cellEdges(rows, 1, cell, 0)), scaled(style.theme.ruling.thick, width), {
+                round: true,
+              }),
+              ...items,
+            ]),
+          ];
     const outlines = (paths: Path[]) =>
       paths.length > 0 ? [{ ...stroked(joined(paths), Math.max(HAIRLINE, cell / 30)), highlight: true }] : [];
     const center = (index: number) => (index + 0.5) * cell;

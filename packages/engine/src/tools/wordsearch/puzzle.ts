@@ -23,6 +23,10 @@ export interface WordSearchRules {
   size: number;
   directions: readonly Direction[];
   blocked: readonly string[];
+  /** For a shaped grid, which cells it has, row after row. The others hold ''. */
+  cells?: readonly boolean[];
+  /** The first letters that no word uses. */
+  message?: string;
 }
 
 export type Step = readonly [dr: number, dc: number];

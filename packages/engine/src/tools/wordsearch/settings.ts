@@ -1,24 +1,25 @@
 import { array, boolean, mixed, number, object, string } from 'yup';
-import type { Entry } from '../../words/entries';
-import { rule, type Problem } from '../validation';
-import { clueProblems, countProblems, MOST_WORDS_HELD, wordProblems } from '../wordList';
+import { SHAPE_IDS, type ShapeId } from '../../core/silhouettes';
+import { rule, textProblems, type Problem } from '../validation';
+import { LIST_FIELDS, listProblems, type WordsAndClues } from '../wordsAndClues';
 import { WORD_DEFAULTS, wordSchema, type WordPayload } from '../wordTool';
 import { DIRECTIONS, type Direction, type Placement, type WordSearch } from './puzzle';
 
 export const GRID_SIZES = [10, 12, 15, 20, 25];
-const WORD_COUNT = { least: 3, most: 40 };
+export const WORD_COUNT = { least: 3, most: 40 };
+export const SHAPES = ['square' as const, ...SHAPE_IDS];
+const LONGEST_MESSAGE = 100;
 
-export interface WordSearchPayload extends WordPayload<WordSearch> {
-  /** As typed. */
-  words: string[];
-  /** The clue that came with the word at the same place, or ''. */
-  clues: string[];
+export interface WordSearchPayload extends WordPayload<WordSearch>, WordsAndClues {
+  shape: 'square' | ShapeId;
+  /** As typed. May be empty. */
+  message: string;
   gridSize: number;
   directions: Direction[];
   upperCase: boolean;
   /** Prints the clues in place of the words. */
   listClues: boolean;
-  /** In capitals, whatever `upperCase` says. */
+  /** In capitals, whatever `upperCase` says. A cell outside the shape is ''. */
   grid: string[][] | null;
   placements: Placement[];
 }
@@ -29,6 +30,8 @@ export const DEFAULTS: WordSearchPayload = {
   ...WORD_DEFAULTS,
   words: [],
   clues: [],
+  shape: 'square',
+  message: '',
   gridSize: 15,
   directions: ['horizontal', 'vertical', 'diagonal'],
   upperCase: true,
@@ -37,12 +40,11 @@ export const DEFAULTS: WordSearchPayload = {
 };
 
 function problems(payload: WordSearchPayload): Problem[] {
-  const { words, clues, listClues, gridSize, directions } = payload;
+  const { listClues, gridSize, directions, message } = payload;
   const noAxis = directions.every((direction) => direction === 'backwards');
   return [
-    ...wordProblems(words, payload, gridSize, (at) => `words[${at}]`),
-    ...(listClues ? words.flatMap((_, at) => clueProblems(`clues[${at}]`, clues[at] ?? '')) : []),
-    ...countProblems('words', words.length, WORD_COUNT.least, WORD_COUNT.most),
+    ...listProblems(payload, { ...WORD_COUNT, longest: gridSize, needsClues: listClues }),
+    ...textProblems('message', message, LONGEST_MESSAGE),
     ...(noAxis ? [{ path: 'directions', message: 'Choose horizontal, vertical or diagonal' }] : []),
   ];
 }
@@ -52,13 +54,13 @@ const isGrid = (value: unknown): value is string[][] =>
   Array.isArray(value) &&
   value.every((row) => Array.isArray(row) && row.every((cell) => typeof cell === 'string'));
 
-const texts = array(string().defined()).max(MOST_WORDS_HELD).required();
 const whole = number().integer().required();
 
 export const schema = wordSchema(
   {
-    words: texts,
-    clues: texts,
+    ...LIST_FIELDS,
+    shape: string().oneOf(SHAPES).required(),
+    message: string().defined(),
     gridSize: number().oneOf(GRID_SIZES).required(),
     directions: array(string().oneOf(DIRECTIONS).required()).required(),
     upperCase: boolean().required(),
@@ -73,6 +75,3 @@ export const schema = wordSchema(
       .required(),
   },
 ).test(rule(problems));
-
-export const entriesOf = ({ words, clues }: WordSearchPayload): Entry[] =>
-  words.map((word, at) => ({ word, clue: clues[at] ?? '' }));

@@ -37,9 +37,13 @@ export function verifyWordSearch(
   { grid, placements, unplaced }: WordSearch,
 ): string[] {
   const { size, words } = rules;
+  const lengthAt = (cell: number) => (rules.cells?.[cell] === false ? 0 : 1);
   if (
     grid.length !== size ||
-    grid.some((row) => row.length !== size || row.some((cell) => cell.length !== 1))
+    grid.some(
+      (cells, row) =>
+        cells.length !== size || cells.some(({ length }, col) => length !== lengthAt(row * size + col)),
+    )
   ) {
     return [`The grid is not ${size}×${size} letters.`];
   }
@@ -64,7 +68,13 @@ export function verifyWordSearch(
   });
 
   const order = readingOrder(size);
-  const letters = grid.map((row) => row.join('')).join('');
+  const letters = grid.map((row) => row.map((cell) => cell || ' ').join('')).join('');
+  if (rules.message) {
+    const used = new Set(spans.flat());
+    const unused = grid.flat().filter((_, cell) => !used.has(cell));
+    if (!unused.join('').startsWith(rules.message))
+      faults.push('The unused letters do not spell the message.');
+  }
   const text = String.fromCharCode(
     ...order.map((cell) => (cell === BETWEEN_LINES ? 0 : letters.charCodeAt(cell))),
   );

@@ -1,18 +1,21 @@
 import { mdiClose } from '@mdi/js';
-import { entriesOf, type WordSearchPayload } from '@puzzle-book/engine/tools/wordsearch/settings';
+import { entriesOf, type WordsAndClues } from '@puzzle-book/engine/tools/wordsAndClues';
+import type { WordPayload } from '@puzzle-book/engine/tools/wordTool';
 import { tidyText } from '@puzzle-book/engine/words/entries';
 import { useState } from 'react';
 import { IconButton } from '../../ui/Button';
 import { Chip, ChipRow } from '../../ui/Choice';
 import { Input } from '../../ui/Field';
 import { Column, Fault, Row } from '../../ui/layout';
-import { setEntries, useFaultWithLine } from '../shared/entries';
-import { EntryRows } from '../shared/EntryRows';
-import { ListFooter } from '../shared/ListFooter';
-import { WordBox } from '../shared/WordBox';
-import { faultOf, type PanelProps } from '../toolFront';
+import { setEntries, useFaultWithLine, wordPuzzleOf } from './entries';
+import { EntryRows } from './EntryRows';
+import { ListFooter } from './ListFooter';
+import { WordBox } from './WordBox';
+import { faultOf, setterOf, type PanelProps, type Tab } from '../toolFront';
 
-function WordChips({ session, payload, problems }: PanelProps<WordSearchPayload>) {
+type ListPayload = WordPayload & WordsAndClues;
+
+function WordChips<Payload extends ListPayload>({ session, payload, problems }: PanelProps<Payload>) {
   const withLine = useFaultWithLine(session);
   const entries = entriesOf(payload);
   // A word being mended stays in its field until the user leaves it, though it may be valid already.
@@ -29,7 +32,7 @@ function WordChips({ session, payload, problems }: PanelProps<WordSearchPayload>
 
   function mend(at: number, text: string) {
     setMending({ at, text });
-    session.set(
+    setterOf<ListPayload>(session)(
       { words: payload.words.map((word, index) => (index === at ? tidyText(text) : word)) },
       `words[${at}]`,
     );
@@ -82,17 +85,29 @@ function WordChips({ session, payload, problems }: PanelProps<WordSearchPayload>
   );
 }
 
-export function WordsPanel(props: PanelProps<WordSearchPayload>) {
-  const { session, payload } = props;
-  return (
+/** For a list whose words need clues only when the page shows them. */
+export const wordsTab = <Payload extends ListPayload>({
+  least,
+  most,
+}: {
+  least: number;
+  most: number;
+}): Tab<Payload> => ({
+  name: 'Words',
+  fields: ['words', 'clues'],
+  Panel: (props) => (
     <Column>
-      <WordBox session={session} label="Type or paste words" />
-      {payload.listClues ? (
+      <WordBox session={props.session} label="Type or paste words" />
+      {wordPuzzleOf(props.session).tool.showsClues(props.payload) ? (
         <EntryRows {...props} pathOf={(at, field) => `${field}s[${at}]`} />
       ) : (
         <WordChips {...props} />
       )}
-      <ListFooter {...props} field="words" help="From 3 to 40 words, one a line or with commas between." />
+      <ListFooter
+        {...props}
+        field="words"
+        help={`From ${least} to ${most} words, one a line or with commas between.`}
+      />
     </Column>
-  );
-}
+  ),
+});

@@ -1,7 +1,8 @@
 // The lines of a crossword's squares, in each theme.
-import type { Item, Path } from '../../page/model';
-import { filled, joined, line, rectangle, stroked } from '../../page/shapes';
-import { scaled, type Theme } from '../../page/themes';
+import { cellEdges } from '../page/cells';
+import type { Item } from '../page/model';
+import { filled, joined, rectangle, stroked } from '../page/shapes';
+import { scaled, type Theme } from '../page/themes';
 
 /** A gap this small, with squares all round it, could be taken for squares to write in. */
 const LARGEST_BLOCK = 3;
@@ -43,29 +44,6 @@ function blocksOf(grid: string[][]): Cell[] {
   return blocks;
 }
 
-/** The straight runs of cell edges that have this many squares beside them. Each ends `reach` past its corner. */
-function edges(grid: string[][], squares: 1 | 2, cell: number, reach: number): Path[] {
-  const has = (row: number, col: number) => (grid[row]?.[col] ? 1 : 0);
-  const side = Math.max(grid.length, grid[0].length);
-  const paths: Path[] = [];
-  for (const level of [true, false]) {
-    for (let across = 0; across <= side; across++) {
-      let from = -1;
-      for (let along = 0; along <= side; along++) {
-        const beside = level
-          ? has(across - 1, along) + has(across, along)
-          : has(along, across - 1) + has(along, across);
-        if (beside === squares && from < 0) from = along;
-        if (beside === squares || from < 0) continue;
-        const [at, start, end] = [across * cell, from * cell - reach, along * cell + reach];
-        paths.push(level ? line(start, at, end, at) : line(at, start, at, end));
-        from = -1;
-      }
-    }
-  }
-  return paths;
-}
-
 /** The weight of the line round the squares, half of which lies outside them. */
 export const outlineWeight = (theme: Theme, cell: number): number => scaled(theme.ruling.thick, 15 * cell);
 
@@ -98,7 +76,7 @@ export function drawSquares(grid: string[][], cell: number, theme: Theme): Item[
   const thick = outlineWeight(theme, cell);
   return [
     ...shading,
-    stroked(joined(edges(grid, 2, cell, 0)), thin, { color: tint }),
-    stroked(joined(edges(grid, 1, cell, thick / 2)), thick),
+    stroked(joined(cellEdges(grid, 2, cell, 0)), thin, { color: tint }),
+    stroked(joined(cellEdges(grid, 1, cell, thick / 2)), thick),
   ];
 }

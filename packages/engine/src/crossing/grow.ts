@@ -1,5 +1,5 @@
 // Adds words to a board while any fits. Every waiting word is tested against a place at once, as a bit set.
-import type { Random } from '../../core/random';
+import type { Random } from '../core/random';
 import { FIELD, HALF, highestBit, lowestBit, NOWHERE, put, type Board } from './board';
 
 /** What a place is worth, in crossings: a little for each letter, and chance. */

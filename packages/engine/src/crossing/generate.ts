@@ -1,6 +1,6 @@
-import { UserError } from '../../core/errors';
-import { step, type Job } from '../../core/job';
-import { createRandom } from '../../core/random';
+import { UserError } from '../core/errors';
+import { step, type Job } from '../core/job';
+import { createRandom } from '../core/random';
 import { createBoard, FIELD, lowestBit, NOWHERE, restore, sideOf, squeeze, type Board } from './board';
 import { DIRS, SIZE, type Crossword, type Placement } from './puzzle';
 import { createSearch, type Improve } from './search';
@@ -9,7 +9,8 @@ import { createSearch, type Improve } from './search';
 export interface CrosswordRules {
   words: readonly string[];
   size: number | 'auto';
-  longSearch: boolean;
+  /** 1 for the usual amount of search. */
+  effort: number;
 }
 
 /** The work for each word. Short lists have few layouts, and take less: so much for each other word. */
@@ -17,14 +18,13 @@ const WORK_A_WORD = 200_000;
 const WORK_A_PAIR = 7_000;
 /** The last row and column are the hardest to save, so Auto reaches the full work at 15 words. */
 const SHRINKING_WORK_A_TRIPLE = 900;
-const LONG_SEARCH = 10;
 /** Once every word is in, this share of the work goes on making them cross more often. */
 const POLISH = 0.7;
 /** No list of real words has been seen to fill a larger share of its grid. */
 const DENSEST = 0.95;
 
 /** The largest group of words that are joined by shared letters. No other word can be in the grid. */
-export function linkable(words: readonly string[]): string[] {
+function linkable(words: readonly string[]): string[] {
   let groups: { letters: Set<string>; count: number }[] = [];
   for (const word of words) {
     const joined = groups.filter(({ letters }) => [...word].some((letter) => letters.has(letter)));
@@ -36,6 +36,18 @@ export function linkable(words: readonly string[]): string[] {
   }
   const largest = groups.reduce((best, group) => (group.count > best.count ? group : best));
   return words.filter((word) => largest.letters.has(word[0]));
+}
+
+/** The words left out that no search could place, and why. */
+export function hopelessIn(
+  words: readonly string[],
+  { unplaced }: Crossword,
+): { words: string[]; reason: string } {
+  const joined = unplaced.length > 0 ? linkable(words) : words;
+  return {
+    words: unplaced.filter((word) => !joined.includes(word)),
+    reason: 'No word in the grid has a letter to share',
+  };
 }
 
 function layoutOf({ slots, usedLines }: Board, words: readonly string[]): Placement[] {
@@ -90,8 +102,7 @@ export function* generateCrossword(
   const isTaken = () => taken.size > 0 && taken.has(signatureOf({ layout: layoutOf(board, words) }));
   const improve = createSearch(board, createRandom(seed), isTaken);
   const count = words.length;
-  const workOf = (aWord: number) =>
-    count * Math.min(WORK_A_WORD, aWord) * (rules.longSearch ? LONG_SEARCH : 1);
+  const workOf = (aWord: number) => count * Math.min(WORK_A_WORD, aWord) * rules.effort;
   const work = workOf(WORK_A_PAIR * count);
 
   let size = rules.size === 'auto' ? SIZE.most : rules.size;

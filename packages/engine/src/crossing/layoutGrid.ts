@@ -1,9 +1,9 @@
-import { drawCells, tightestFit } from '../../page/cells';
-import type { Figure } from '../../page/figure';
-import { BLACK, group, type Item } from '../../page/model';
-import { HAIRLINE, joined, line, stroked } from '../../page/shapes';
-import { SMALLEST_TYPE, type Style } from '../../page/style';
-import { drawText } from '../../page/text';
+import { drawCells, tightestFit } from '../page/cells';
+import type { Figure } from '../page/figure';
+import { BLACK, group, type Item } from '../page/model';
+import { HAIRLINE, joined, line, stroked } from '../page/shapes';
+import { SMALLEST_TYPE, type Style } from '../page/style';
+import { drawText } from '../page/text';
 import { lettersOf, SIZE, type Placement } from './puzzle';
 import { drawSquares, outlineWeight } from './squares';
 
@@ -49,22 +49,29 @@ function figureOf(
   };
 }
 
-/** `shown` says which letters are filled in. With `all`, it is the key. */
-export function gridFigure(layout: Placement[], shown: 'none' | 'starters' | 'all', style: Style): Figure {
+interface Shown {
+  /** The squares whose letters are filled in. With `all`, it is the key. */
+  given: readonly { row: number; col: number }[] | 'all';
+  numbered: boolean;
+}
+
+export function gridFigure(layout: Placement[], { given, ...shown }: Shown, style: Style): Figure {
   const grid = lettersOf(layout);
-  const isKey = shown === 'all';
+  const isKey = given === 'all';
   const scale = style.largePrint && !isKey ? 'largePrint' : 'usual';
   const starts = new Map(layout.map((placement) => [placement.number, placement]));
   const letters = isKey ? grid : grid.map((cells) => cells.map(() => ''));
-  if (shown === 'starters') for (const { word, row, col } of layout) letters[row][col] = word[0];
+  if (!isKey) for (const { row, col } of given) letters[row][col] = grid[row][col];
   const alphabet = [...new Set(`W${letters.map((cells) => cells.join('')).join('')}`)].join('');
   const face = style[style.theme.gridWeight].covering(alphabet);
   const tightest = 0.88 * tightestFit(face, alphabet);
   const smallest = isKey ? SMALLEST_TYPE : style.smallestType;
-  const least = isKey ? smallest / tightest : CELL[scale][shown === 'starters' ? 'withStarter' : 'least'];
+  const least = isKey
+    ? smallest / tightest
+    : CELL[scale][given.length > 0 && shown.numbered ? 'withStarter' : 'least'];
 
   return figureOf(grid[0].length, grid.length, least, style, (cell) => {
-    const numbered = !isKey || cell >= LEAST_CELL_FOR_BOTH;
+    const numbered = shown.numbered && (!isKey || cell >= LEAST_CELL_FOR_BOTH);
     const number = {
       face: style.regular,
       size: Math.max(SMALLEST_NUMBER[scale], Math.min(10, cell * 0.27)),

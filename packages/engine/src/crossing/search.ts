@@ -1,6 +1,6 @@
 // Ruin and rebuild: lift a few neighboring words, grow the rest again, and keep or undo it by annealing.
-import type { Job } from '../../core/job';
-import type { Random } from '../../core/random';
+import type { Job } from '../core/job';
+import type { Random } from '../core/random';
 import { FIELD, keepLargestPiece, lift, NOWHERE, put, recenter, restore, type Board } from './board';
 import { createGrower } from './grow';
 

@@ -1,0 +1,34 @@
+// Clues to offer for an English word. This module is large, so import it only when they are asked for.
+import { givesAway } from './clues';
+import DICTIONARY from './dictionary.json';
+import { tidyText } from './entries';
+import { PACKS } from './packs/all';
+import { withoutAccents } from './spelling';
+
+const MOST_SUGGESTIONS = 6;
+
+const keyOf = (word: string) =>
+  withoutAccents(tidyText(word))
+    .toLowerCase()
+    .replace(/[^a-z]/g, '');
+
+const PACK_CLUES = new Map<string, string[]>();
+for (const { word, clue } of PACKS.flatMap(({ entries }) => entries)) {
+  PACK_CLUES.set(keyOf(word), [...(PACK_CLUES.get(keyOf(word)) ?? []), clue]);
+}
+
+/** The dictionary is one text: a line for each word, with tabs between its senses. */
+function sensesOf(key: string): string[] {
+  const start = DICTIONARY.indexOf(`\n${key}\t`);
+  return start < 0
+    ? []
+    : DICTIONARY.slice(start + key.length + 2, DICTIONARY.indexOf('\n', start + 1)).split('\t');
+}
+
+/** Those of the theme packs first, then WordNet's senses, the most used first. */
+export function suggestClues(word: string): string[] {
+  const key = keyOf(word);
+  return [...new Set([...(PACK_CLUES.get(key) ?? []), ...(key ? sensesOf(key) : [])])]
+    .filter((clue) => !givesAway({ word, clue }))
+    .slice(0, MOST_SUGGESTIONS);
+}
