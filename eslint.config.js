@@ -79,7 +79,10 @@ export default defineConfig(
         'error',
         {
           patterns: [
-            { regex: '^(expo-(?!font|status-bar)|@shopify/|idb$)', message: 'Go through platform/.' },
+            {
+              regex: '^(expo-(?!font|status-bar)|@shopify/|idb$|react-native-google)',
+              message: 'Go through platform/.',
+            },
           ],
         },
       ],

@@ -12,6 +12,8 @@ export default defineConfig({
   reporter: 'dot',
   use: {
     baseURL: `http://localhost:${PORT}`,
+    // Keeping the whole app for offline use would slow every test. One test allows it.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     launchOptions: { executablePath: findChromium() },
   },

@@ -44,7 +44,7 @@ test('a dropped workbook is read, and a picture is refused', async ({ app, page 
       [name, [...bytes]],
     );
   await drop('photo.png', [137, 80, 78, 71, 0, 0, 0, 13]);
-  await app.see('not a word list');
+  await app.see('not a list');
   await app.tap('Close');
   await drop('list.xlsx', readFileSync(fixture('list.xlsx')));
   await app.see('Café, Tea');

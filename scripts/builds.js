@@ -1,8 +1,9 @@
-import { cpSync, mkdirSync, readdirSync, rmSync } from 'node:fs';
+import { cpSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { basename, join } from 'node:path';
 import { app, EXPO_OFFLINE, root, run, whenStale } from './lib.js';
 import { NODE_BUNDLE } from './nodeBundle.js';
+import { makePortable } from './offline.js';
 
 const dist = join(root, 'dist');
 const SHARED_INPUTS = [
@@ -49,6 +50,11 @@ export const buildCommand = () =>
     mkdirSync(join(dist, 'fonts'), { recursive: true });
     for (const file of await fontFiles(esbuild)) cpSync(file, join(dist, 'fonts', basename(file)));
     copyCanvasKit();
+    const licenses = JSON.parse(readFileSync(join(app, 'src/screens/settings/licenses.json'), 'utf8'));
+    writeFileSync(
+      join(dist, 'LICENSES.txt'),
+      licenses.map(({ name, license, text }) => `# ${name} (${license})\n\n${text}\n\n`).join(''),
+    );
   });
 
 export const buildWeb = () =>
@@ -59,7 +65,8 @@ export const buildWeb = () =>
       'apps/app/src',
       'apps/app/public',
       'apps/app/index.ts',
-      'apps/app/app.json',
+      'apps/app/app.config.js',
+      'scripts/offline.js',
       'apps/app/babel.config.js',
       'apps/app/metro.config.js',
     ],
@@ -71,6 +78,7 @@ export const buildWeb = () =>
       cpSync(staging, join(dist, 'web'), { recursive: true });
       rmSync(staging, { recursive: true });
       copyCanvasKit();
+      makePortable(join(dist, 'web'));
     },
   );
 

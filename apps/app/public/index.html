@@ -8,6 +8,8 @@
     />
     <meta name="color-scheme" content="light dark" />
     <link rel="icon" href="icon.svg" />
+    <link rel="apple-touch-icon" href="icon-192.png" />
+    <link rel="manifest" href="manifest.json" />
     <title>Puzzle Book Creator</title>
     <style>
       html,
@@ -32,5 +34,9 @@
   <body>
     <noscript>Puzzle Book Creator needs JavaScript.</noscript>
     <div id="root"></div>
+    <script>
+      // A moment after the app is up, so that keeping a copy of it does not slow its start.
+      addEventListener('load', () => setTimeout(() => navigator.serviceWorker?.register('offline.js'), 1500));
+    </script>
   </body>
 </html>

@@ -15,6 +15,9 @@ import { ExportScreen } from './screens/export/ExportScreen';
 import { HomeScreen } from './screens/home/HomeScreen';
 import { PageSetupScreen } from './screens/pageSetup/PageSetupScreen';
 import { ToolPickerScreen } from './screens/picker/ToolPickerScreen';
+import { NoteScreen } from './screens/research/NoteScreen';
+import { ResearchScreen } from './screens/research/ResearchScreen';
+import { SettingsScreen } from './screens/settings/SettingsScreen';
 import { SafetyNet } from './ui/SafetyNet';
 import { FONT, usePalette } from './ui/theme';
 
@@ -46,6 +49,9 @@ export function App() {
           <Stack.Screen name="Home" component={HomeScreen} />
           <Stack.Screen name="ToolPicker" component={ToolPickerScreen} />
           <Stack.Screen name="NewBook" component={NewBookScreen} />
+          <Stack.Screen name="Research" component={ResearchScreen} />
+          <Stack.Screen name="Note" component={NoteScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Editor" component={EditorScreen} />
           <Stack.Group
             screenOptions={{

@@ -10,7 +10,6 @@ export type Routes = {
   Editor: { id: string; tool?: string; draft?: string; piece?: Place & { book: string } };
   NewBook: Partial<Pick<Book, 'title' | 'price' | 'market'>> | undefined;
   Research: undefined;
-  /** A note that is not stored yet starts empty. */
   Note: { id: string };
   Settings: undefined;
   PageSetup: { editor: string };

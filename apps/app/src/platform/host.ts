@@ -37,6 +37,7 @@ const files: FileStore = {
     const entry = [folderAt(path), fileAt(path)].find(({ exists }) => exists);
     entry?.delete();
   },
+  usedBytes: async () => Paths.document.size ?? 0,
   freeBytes: async () => Paths.availableDiskSpace,
 };
 

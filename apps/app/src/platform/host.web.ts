@@ -1,4 +1,4 @@
-import { concatenated } from '@puzzle-book/engine/export/sink';
+import { concatenated } from '@puzzle-book/engine/core/sink';
 import { StorageFull, type FileStore, type Host } from '@puzzle-book/engine/library/host';
 import { openDB, type DBSchema, type IDBPObjectStore } from 'idb';
 
@@ -62,6 +62,7 @@ const files: FileStore = {
     }),
   remove: (path) =>
     change((store) => Promise.all([store.delete(piecesOf(path)), store.delete(piecesUnder(path))])),
+  usedBytes: async () => (await navigator.storage.estimate()).usage ?? 0,
   async freeBytes() {
     const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
     return quota - usage;

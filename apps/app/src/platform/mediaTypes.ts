@@ -1,4 +1,5 @@
 const MEDIA_TYPES: Record<string, { mimeType: string; UTI: string }> = {
+  csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
   png: { mimeType: 'image/png', UTI: 'public.png' },
   zip: { mimeType: 'application/zip', UTI: 'public.zip-archive' },

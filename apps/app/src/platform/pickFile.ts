@@ -5,13 +5,13 @@ import { readUri } from './uris';
 /** A file is read only when it is wanted, since a hundred photos would not fit in memory. */
 export interface Picked {
   name: string;
-  read: () => Promise<Uint8Array>;
+  read: (largestMb?: number) => Promise<Uint8Array>;
 }
 
 export const picked = (name: string, size: number, read: Picked['read']): Picked => ({
   name,
-  async read() {
-    refuseLargeFile(size);
+  async read(largestMb) {
+    refuseLargeFile(size, largestMb);
     return read();
   },
 });

@@ -1,5 +1,7 @@
 // Compiles only while each .web file offers what its phone twin does.
 /* eslint-disable import/no-duplicates -- the linter's resolver takes both names for the .web file */
+import type * as Ads from './ads';
+import type * as AdsWeb from './ads.web';
 import type * as Host from './host';
 import type * as HostWeb from './host.web';
 import type * as Outlet from './outlet';
@@ -20,6 +22,7 @@ import type * as WindowWeb from './window.web';
 type Twin<Phone, Web extends Phone> = Web;
 
 export type Twins = [
+  Twin<typeof Ads, typeof AdsWeb>,
   Twin<typeof Host, typeof HostWeb>,
   Twin<typeof Outlet, typeof OutletWeb>,
   Twin<typeof PageCanvas, typeof PageCanvasWeb>,

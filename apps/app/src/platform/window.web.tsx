@@ -15,21 +15,23 @@ export const linking: LinkingOptions<Routes> | undefined = {
     const query = new URLSearchParams();
     const editor = routes.filter((route) => route.name === 'Editor').at(-1)?.params as
       Routes['Editor'] | undefined;
-    const top = routes[routes.length - 1].name;
+    const { name: top, params } = routes[routes.length - 1];
     if (editor) query.set('project', editor.id);
     if (editor?.tool && !editor.piece) query.set('tool', editor.tool);
-    if (top !== 'Home' && top !== 'Editor') query.set('screen', top);
+    if (top === 'Note') query.set('note', (params as Routes['Note']).id);
+    else if (top !== 'Home' && top !== 'Editor') query.set('screen', top);
     return location.pathname + (query.size > 0 ? `?${query}` : '');
   },
   getStateFromPath(path) {
     const query = new URLSearchParams(path.split('?')[1]);
     const id = query.get('project');
     const screen = query.get('screen') ?? '';
-    const above = id
-      ? [{ name: 'Editor', params: { id, tool: query.get('tool') ?? undefined } }]
-      : PLAIN_SCREENS.includes(screen)
-        ? [{ name: screen }]
-        : [];
+    const note = query.get('note');
+    const above = [
+      ...(id ? [{ name: 'Editor', params: { id, tool: query.get('tool') ?? undefined } }] : []),
+      ...(note ? [{ name: 'Research' }, { name: 'Note', params: { id: note } }] : []),
+      ...(PLAIN_SCREENS.includes(screen) ? [{ name: screen }] : []),
+    ];
     return { routes: [{ name: 'Home' }, ...above] };
   },
 };

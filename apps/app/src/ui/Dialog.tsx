@@ -12,6 +12,8 @@ interface Props {
   title: string;
   /** Keeps its height while its content changes. */
   tall?: boolean;
+  /** Then a stray tap outside does not close it. */
+  holdsText?: boolean;
   /** Stays in view under what scrolls. */
   footer?: ReactNode;
   /** Escape, Android's Back button and a tap outside all call it. */
@@ -19,14 +21,14 @@ interface Props {
   children: ReactNode;
 }
 
-export function Dialog({ title, tall, footer, onClose, children }: Props) {
+export function Dialog({ title, tall, holdsText, footer, onClose, children }: Props) {
   return (
     <Modal transparent aria-label={title} supportedOrientations={ANY_ORIENTATION} onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={{ flex: 1, alignItems: 'center', justifyContent: 'center' }}
       >
-        <Scrim onPress={onClose} />
+        <Scrim onPress={holdsText ? undefined : onClose} />
         <Column
           style={[
             useCardStyle(),

@@ -65,7 +65,7 @@ export function Footer({ children }: { children: ReactNode }) {
   );
 }
 
-export function Scrim({ onPress }: { onPress: () => void }) {
+export function Scrim({ onPress }: { onPress?: () => void }) {
   const backgroundColor = usePalette().scrim;
   return (
     <Pressable

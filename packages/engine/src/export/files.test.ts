@@ -5,7 +5,7 @@ import { fonts } from '../page/testing/fonts';
 import { drawText } from '../page/text';
 import { fileStem } from './fileName';
 import { outputFiles, zipped } from './files';
-import { concatenated } from './sink';
+import { concatenated } from '../core/sink';
 import { pageToSvg } from './svg';
 
 const pageSaying = (text) => ({

@@ -6,7 +6,7 @@ import type { Page } from '../page/model';
 import type { Pagination } from '../page/paginate';
 import type { Painter } from './painter';
 import { pageToPng } from './png';
-import { concatenated, type Sink } from './sink';
+import { concatenated, type Sink } from '../core/sink';
 import { pageToSvg } from './svg';
 
 export const RESOLUTIONS = [150, 300] as const;

@@ -5,7 +5,7 @@ import type { Face } from '../page/fonts';
 import type { ImageItem, Page } from '../page/model';
 import { encodeImage, type Painter } from './painter';
 import { pdfContent, type PdfFont } from './pdfContent';
-import { concatenated, type Sink } from './sink';
+import { concatenated, type Sink } from '../core/sink';
 
 /** pdfkit emits a chunk for each line, and a phone pays for each write. */
 const CHUNKS_PER_WRITE = 500;

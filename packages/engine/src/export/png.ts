@@ -3,7 +3,7 @@ import { strToU8 } from 'fflate';
 import { pixelsAt } from '../core/units';
 import type { Page } from '../page/model';
 import type { Painter } from './painter';
-import { concatenated } from './sink';
+import { concatenated } from '../core/sink';
 
 /** The signature and the IHDR chunk, which always come first. */
 const HEADER_LENGTH = 33;

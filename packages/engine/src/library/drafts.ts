@@ -25,7 +25,7 @@ export type StoredDraft = Draft & { key: DraftKey };
 
 const draftSchema = object({ base: number().integer().min(0).required(), typed: string().defined() });
 
-function decodeDraft(bytes: Uint8Array): Draft {
+export function decodeDraft(bytes: Uint8Array): Draft {
   const draft = checked<Draft>(draftSchema, decodeRecord(bytes));
   checkedProject(draft.project);
   return draft;

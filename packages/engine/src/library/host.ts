@@ -12,6 +12,7 @@ export interface FileStore {
   /** Removes a file or a folder, if it is there. */
   remove: (path: string) => Promise<void>;
   freeBytes: () => Promise<number>;
+  usedBytes: () => Promise<number>;
 }
 
 export interface KeyStore {

@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { strFromU8, strToU8 } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import { finish } from '../core/job';
@@ -6,13 +5,13 @@ import { fonts } from '../page/testing/fonts';
 import { textOf } from '../page/testing/inspect';
 import { makePuzzle, pagesOf } from '../tools/make';
 import { photoTool } from '../tools/photo/tool';
-import { toolOf } from '../tools/registry';
 import { wordSearchTool as tool } from '../tools/wordsearch/tool';
 import { createQueue, StorageFull } from './host';
 import { createLibrary } from './library';
 import { newProject } from './project';
 import { SaveConflict } from './projects';
 import { memoryHost } from './testing/memoryHost';
+import { fixture, hostWith, pagesIn } from './testing/stored';
 
 const payload = finish(makePuzzle(tool, { ...tool.defaults, ...tool.example }));
 const project = (id, name = id) => ({ ...newProject(tool, id, '2027-01-01T00:00:00.000Z', payload), name });
@@ -209,14 +208,6 @@ test('an export that would not fit is refused before it starts', async () => {
   expect([...disk.files.keys()]).toEqual(paths);
 });
 
-const fixture = (name) => JSON.parse(readFileSync(new URL(`fixtures/${name}.json`, import.meta.url), 'utf8'));
-
-function hostWith(stored) {
-  const host = memoryHost();
-  for (const [path, text] of Object.entries(stored)) host.disk.files.set(path, strToU8(text));
-  return host;
-}
-
 test('a library stored in format 1 opens whole, and prints its own grid', async () => {
   const stored = fixture('format-1');
   const host = hostWith(stored);
@@ -239,6 +230,8 @@ test('a format 1 word search gains the class settings, switched off, in projects
     wordBank: false,
     starterLetters: false,
     listClues: false,
+    shape: 'square',
+    message: '',
     versions: 1,
     otherVersions: [],
   };
@@ -252,13 +245,14 @@ test('a library stored in format 2 opens whole, and each of its projects prints'
   const originals = Object.keys(stored)
     .filter((path) => path.startsWith('projects/'))
     .map((path) => JSON.parse(stored[path]));
-  expect(originals).toHaveLength(5);
+  expect(originals).toHaveLength(10);
   expect((await library.listProjects()).rows).toHaveLength(originals.length);
   for (const { id, payload, pageSetup } of originals) {
     const { value } = await library.loadProject(id);
     expect(value).toMatchObject({ payload, pageSetup });
-    expect(textOf(pagesOf(toolOf(value), value.payload, pageSetup, fonts).pages[0])).toContain(payload.title);
+    expect(textOf(pagesIn(value)[0])).toContain(payload.title);
   }
+  expect(await library.openNote('note')).toMatchObject({ keyword: 'mazes', competitors: [{ price: 7.99 }] });
 });
 
 describe('photos', () => {

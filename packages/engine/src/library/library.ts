@@ -1,11 +1,21 @@
 // The user's work. Each call runs alone, and completes or changes nothing.
+import { strToU8 } from 'fflate';
+import type { Job } from '../core/job';
+import { restoreBackup, writeBackup } from './backup';
 import { createDrafts } from './drafts';
 import { createExports, EXPORTED } from './exports';
 import { bestEffort, type Host } from './host';
+import { createNotes } from './notes';
 import { createPhotos } from './photos';
 import { photosIn } from './project';
 import { createProjects, THUMBNAILS } from './projects';
 import { SCRATCH } from './shelf';
+
+type Run = <Result>(job: Job<Result>) => Promise<Result>;
+
+/** Files on their way out, which no record names. */
+const OUTBOX = 'outbox';
+const LAST_BACKUP = 'lastBackup';
 
 export type Library = ReturnType<typeof createLibrary>;
 
@@ -15,6 +25,8 @@ export function createLibrary(host: Host) {
   const drafts = createDrafts(host);
   const exports = createExports(host);
   const photos = createPhotos(host);
+  const notes = createNotes(host);
+  const shelves = { host, projects, drafts, notes, photos };
 
   const alone =
     <Args extends unknown[], Result>(work: (...args: Args) => Promise<Result>) =>
@@ -49,7 +61,25 @@ export function createLibrary(host: Host) {
     await removeUnowned(THUMBNAILS, existing);
     await removeUnusedPhotos();
     await files.remove(SCRATCH);
+    await files.remove(OUTBOX);
   }
+
+  /** It takes the place of the last, which has been handed over by now. */
+  async function inOutbox<Result>(
+    name: string,
+    write: (append: (bytes: Uint8Array) => Promise<void>) => Promise<Result>,
+  ) {
+    await files.remove(OUTBOX);
+    const path = `${OUTBOX}/${name}`;
+    try {
+      return { path, result: await write((bytes) => files.append(path, bytes)) };
+    } catch (error) {
+      await bestEffort(files.remove(OUTBOX));
+      throw error;
+    }
+  }
+
+  const lastBackup = () => host.keys.getItem(LAST_BACKUP).catch(() => null);
 
   async function discardDraftsOf(id: string) {
     for (const { project, key } of await drafts.list()) if (project.id === id) await drafts.discard(key);
@@ -77,6 +107,23 @@ export function createLibrary(host: Host) {
     }),
     addExport: alone(exports.add),
     deleteExport: alone(exports.remove),
+    listNotes: alone(notes.list),
+    openNote: alone(notes.open),
+    addNote: alone(notes.add),
+    changeNote: alone(notes.change),
+    deleteNote: alone(notes.shelf.remove),
+    putInOutbox: alone(
+      async (name: string, text: string) => (await inOutbox(name, (append) => append(strToU8(text)))).path,
+    ),
+    backUp: alone(async (projectId: string | null, name: string, run: Run) => {
+      const { path, result } = await inOutbox(name, (append) => run(writeBackup(shelves, projectId, append)));
+      return { path, unreadable: result };
+    }),
+    restore: alone((zip: Uint8Array, run: Run) => run(restoreBackup(shelves, zip))),
+    /** `time` is when a backup of everything began. */
+    noteBackup: (time: string) => bestEffort(host.keys.setItem(LAST_BACKUP, time)),
+    lastBackup,
+    usage: async () => ({ bytes: await files.usedBytes(), lastBackup: await lastBackup() }),
     sweep: alone(() => bestEffort(sweep())),
   };
 }

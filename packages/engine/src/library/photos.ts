@@ -15,6 +15,9 @@ export function createPhotos(host: Host) {
       await writeWhole(host, path, bytes);
       return path;
     },
+    /** Under the name that it has in a backup. */
+    put: async (path: string, bytes: Uint8Array) =>
+      void (OWN_PHOTO.test(path) && (await writeWhole(host, path, bytes))),
     read: async (path: string) => (OWN_PHOTO.test(path) ? files.read(path) : null),
     paths: async () => (await files.list(PHOTOS)).map((name) => `${PHOTOS}/${name}`),
   };

@@ -5,7 +5,10 @@ import { decodeProject, LONGEST_NAME, nameField, photosIn, shortened, type Proje
 import { listRows, newestFirst, type Listing } from './rows';
 import { createShelf, type Stored } from './shelf';
 
-export type ProjectRow = Pick<Project, 'id' | 'name' | 'tool' | 'updatedAt' | 'thumbnailUri'> & {
+export type ProjectRow = Pick<
+  Project,
+  'id' | 'name' | 'tool' | 'createdAt' | 'updatedAt' | 'thumbnailUri'
+> & {
   photos: string[];
 };
 
@@ -33,10 +36,12 @@ export function createProjects(host: Host) {
     return stored;
   }
 
-  async function put(project: Project, after = 0): Promise<Stored<Project>> {
-    const value = { ...project, updatedAt: now() };
-    return { value, revision: await shelf.put(value.id, value, after) };
-  }
+  const put = async (value: Project, after = 0): Promise<Stored<Project>> => ({
+    value,
+    revision: await shelf.put(value.id, value, after),
+  });
+  const thumbnailOf = async ({ id, thumbnailUri }: Project) =>
+    thumbnailUri?.startsWith(`${THUMBNAILS}/${id}/`) ? files.read(thumbnailUri) : null;
 
   async function putWithThumbnail(project: Project, thumbnail: Uint8Array | null, after = 0) {
     const folder = `${THUMBNAILS}/${project.id}`;
@@ -50,10 +55,13 @@ export function createProjects(host: Host) {
 
   return {
     shelf,
+    thumbnailOf,
+    /** With the time that it has, as from a backup. */
+    putAsItIs: putWithThumbnail,
     async list(): Promise<Listing<ProjectRow>> {
       const { rows, unreadable } = await listRows(shelf, keys, (project) => {
-        const { id, name, tool, updatedAt, thumbnailUri } = project;
-        return { id, name, tool, updatedAt, thumbnailUri, photos: photosIn(project) };
+        const { id, name, tool, createdAt, updatedAt, thumbnailUri } = project;
+        return { id, name, tool, createdAt, updatedAt, thumbnailUri, photos: photosIn(project) };
       });
       return { rows: newestFirst(rows, (row) => row.updatedAt), unreadable };
     },
@@ -61,19 +69,18 @@ export function createProjects(host: Host) {
     async save(project: Project, base: number, thumbnail: Uint8Array | null) {
       const current = await shelf.load(project.id);
       if (current && current.revision !== base) throw new SaveConflict(current.revision);
-      return putWithThumbnail(project, thumbnail, base);
+      return putWithThumbnail({ ...project, updatedAt: now() }, thumbnail, base);
     },
     async rename(id: string, name: string) {
       const fault = shapeFault(nameField, name.trim());
       if (fault) throw new UserError(fault);
-      return put({ ...(await open(id)).value, name: name.trim() });
+      return put({ ...(await open(id)).value, name: name.trim(), updatedAt: now() });
     },
     async duplicate(id: string) {
       const { value } = await open(id);
-      const thumbnail = value.thumbnailUri ? await files.read(value.thumbnailUri) : null;
       return putWithThumbnail(
-        { ...value, id: newId(), name: copyName(value.name), createdAt: now() },
-        thumbnail,
+        { ...value, id: newId(), name: copyName(value.name), createdAt: now(), updatedAt: now() },
+        await thumbnailOf(value),
       );
     },
   };

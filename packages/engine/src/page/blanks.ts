@@ -61,12 +61,12 @@ export function blankRows(
         );
       return [
         written(
-          word.map(({ given, sign }) => given ?? sign ?? ''),
+          word.map(({ given, sign }) => given ?? (hasCodes ? '' : (sign ?? ''))),
           'bold',
           rule - size * 0.3,
         ),
         written(
-          word.map(({ code }) => code ?? ''),
+          word.map(({ code, sign }) => code ?? (hasCodes ? (sign ?? '') : '')),
           style.theme.gridWeight,
           rule + size * 1.08,
         ),

@@ -120,7 +120,7 @@ test('what is no list, or too large, is refused', async () => {
   await expect(readListFile(bomb, { name: 'a.xlsx' })).rejects.toThrow('unpacks to over');
   await expect(readListFile(strToU8('PK\u0003'), { name: 'a.xlsx' })).rejects.toThrow('cannot be read');
   await expect(readListFile(Uint8Array.of(137, 80, 78, 71, 0, 0, 0, 13), { name: 'a.png' })).rejects.toThrow(
-    'not a word list',
+    'not a list',
   );
   expect(() => readList('cat\n'.repeat(20_001))).toThrow('up to 20000 lines');
 });

@@ -6,12 +6,12 @@ import { UserError } from '../core/errors';
 import { titleFrom } from './entries';
 import { listOfTable, type WordList } from './readList';
 import { listsOfTable, type NamedLists } from './readLists';
-import { readTable, type Table } from './table';
+import { readTable, type Table, type TableRow } from './table';
 
 const LARGEST_FILE_MB = 4;
 const LARGEST_UNPACKED_MB = 40;
 
-const NOT_A_LIST = 'This file is not a word list. Use a .txt, .csv, .tsv or .xlsx file, or paste the words.';
+const NOT_A_LIST = 'This file is not a list. Use a .txt, .csv, .tsv or .xlsx file, or paste its text.';
 
 const MOST_CELLS = 2_000_000;
 const FILLED_CELL = /<(?:\w+:)?c\s[^<>]{0,99}?\br=["']([A-Z]{1,3})(\d+)["'][^<>/]{0,99}>/g;
@@ -93,10 +93,10 @@ export function readTextFile(bytes: Uint8Array, options: FileOptions): Decoded<{
   return { text, encoding: normalizeEncoding(label) };
 }
 
-async function readTables(bytes: Uint8Array, options: FileOptions) {
+async function readTables(bytes: Uint8Array, options: FileOptions, tableOf = readTable) {
   if (!/\.xlsx$/i.test(options.name)) {
     const { text, encoding } = readTextFile(bytes, options);
-    return { sheets: [{ name: '', table: readTable(text) }], encoding };
+    return { sheets: [{ name: '', table: tableOf(text) }], encoding };
   }
   refuseOthers(bytes, options.name);
   return { sheets: await readWorkbook(bytes), encoding: null };
@@ -124,4 +124,17 @@ export async function readListsFile(bytes: Uint8Array, options: FileOptions): Pr
     notes: [...new Set(read.flatMap(({ notes }) => notes))],
     encoding,
   };
+}
+
+/** The first sheet's cells. A text file is split by `split`. */
+export async function readRowsFile(
+  bytes: Uint8Array,
+  options: FileOptions,
+  split: (text: string) => TableRow[],
+): Promise<Decoded<{ rows: TableRow[] }>> {
+  const { sheets, encoding } = await readTables(bytes, options, (text) => ({
+    rows: split(text),
+    looseDelimiter: '',
+  }));
+  return { rows: sheets.at(0)?.table.rows ?? [], encoding };
 }

@@ -2,7 +2,10 @@ import { expect, test } from 'vitest';
 import { blockedWords } from './blocked';
 import { givesAway } from './clues';
 import DICTIONARY from './dictionary.json';
-import { suggestClues } from './suggestClues';
+import { PACKS } from './packs/all';
+import { suggestClues as suggestFrom } from './suggestClues';
+
+const suggestClues = (word) => suggestFrom(word, PACKS);
 
 const WORDS = DICTIONARY.trim()
   .split('\n')

@@ -1,8 +1,9 @@
-// Clues to offer for an English word. This module is large, so import it only when they are asked for.
+// Clues to offer for an English word. This module is large, so import { remembered } from '../core/remembered';
+import it only when they are asked for.
 import { givesAway } from './clues';
 import DICTIONARY from './dictionary.json';
 import { tidyText } from './entries';
-import { PACKS } from './packs/all';
+import type { Pack } from './packs/pack';
 import { withoutAccents } from './spelling';
 
 const MOST_SUGGESTIONS = 6;
@@ -12,10 +13,11 @@ const keyOf = (word: string) =>
     .toLowerCase()
     .replace(/[^a-z]/g, '');
 
-const PACK_CLUES = new Map<string, string[]>();
-for (const { word, clue } of PACKS.flatMap(({ entries }) => entries)) {
-  PACK_CLUES.set(keyOf(word), [...(PACK_CLUES.get(keyOf(word)) ?? []), clue]);
-}
+const cluesIn = remembered((packs: readonly Pack[]) => {
+  const clues = new Map<string, string[]>();
+  for (const { word, clue } of packs.flatMap(({ entries }) => entries)) clues.set(keyOf(word), [...(clues.get(keyOf(word)) ?? []), clue]);
+  return clues;
+});
 
 /** The dictionary is one text: a line for each word, with tabs between its senses. */
 function sensesOf(key: string): string[] {
@@ -26,9 +28,9 @@ function sensesOf(key: string): string[] {
 }
 
 /** Those of the theme packs first, then WordNet's senses, the most used first. */
-export function suggestClues(word: string): string[] {
+export function suggestClues(word: string, packs: readonly Pack[]): string[] {
   const key = keyOf(word);
-  return [...new Set([...(PACK_CLUES.get(key) ?? []), ...(key ? sensesOf(key) : [])])]
+  return [...new Set([...(cluesIn(packs).get(key) ?? []), ...(key ? sensesOf(key) : [])])]
     .filter((clue) => !givesAway({ word, clue }))
     .slice(0, MOST_SUGGESTIONS);
 }

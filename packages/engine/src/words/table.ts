@@ -58,8 +58,13 @@ function splitDelimited(lines: string[], delimiter: string): TableRow[] {
   }
   // Quotes that pair up but are not CSV's, as in `"Red" planet`, are part of the text.
   const { data } = strict.errors.length > 0 ? parse('\u0000') : strict;
+  return numbered(data);
+}
+
+/** A quoted cell may hold line breaks, so a row's line is not its index. */
+export function numbered(rows: string[][]): TableRow[] {
   let next = 1;
-  return data.map((cells) => {
+  return rows.map((cells) => {
     const line = next;
     next += cells.join('').split('\n').length;
     return { line, cells };

@@ -26,7 +26,7 @@ interface Import<Content> {
     reader: typeof Reader,
   ) => (bytes: Uint8Array, options: Reader.FileOptions) => Promise<Decoded<Content>> | Decoded<Content>;
   namesOf: (content: Content) => string[];
-  onAdd: (content: Content) => void;
+  onAdd: (content: Content) => Promise<void> | void;
 }
 
 /** With `null`, it takes no file. */
@@ -64,7 +64,7 @@ export function useFileImport<Content>(how: Import<Content> | null) {
           label={`Add ${counted(names.length, how.noun)}`}
           onPress={() =>
             task.start(async () => {
-              how.onAdd(content);
+              await how.onAdd(content);
               close();
             })
           }
@@ -81,7 +81,7 @@ export function useFileImport<Content>(how: Import<Content> | null) {
       {content ? (
         <Text>{names.slice(0, NAMES_SHOWN).join(', ') + more || `This file has no ${how?.noun}s.`}</Text>
       ) : null}
-      {content?.notes?.map((note) => (
+      {content?.notes?.slice(0, NAMES_SHOWN).map((note) => (
         <Hint key={note}>{note}</Hint>
       ))}
       {!reading?.content.encoding ? null : choosingEncoding ? (

@@ -5,7 +5,8 @@ import type { ExportRecord } from '@puzzle-book/engine/library/exports';
 import { useEffect, useState, type ReactNode } from 'react';
 import { library } from '../../library';
 import { fileNameOf } from '../../platform/mediaTypes';
-import { handOver, OUTLET, printPdf } from '../../platform/outlet';
+import { OUTLET, printPdf } from '../../platform/outlet';
+import { lendFile, sendOut } from '../../sendOut';
 import { saveSession } from '../../session/save';
 import { Button } from '../../ui/Button';
 import { useQuestion } from '../../ui/Dialog';
@@ -17,7 +18,7 @@ import { Text } from '../../ui/Text';
 import { useTask, type RunJob } from '../../ui/useTask';
 import type { SheetProps } from '../sheetScreen';
 import { ExportList } from './ExportList';
-import { exportProject, lendExport, type Delivery } from './exportProject';
+import { exportProject, type Delivery } from './exportProject';
 
 type Work = (run: RunJob) => Promise<unknown>;
 
@@ -65,16 +66,12 @@ export function ExportSheet({ session, onClose, action, plan, children }: Props)
   }
 
   async function deliver(paths: string[]) {
-    const saved: string[] = [];
     const sent = OUTLET === 'download' ? paths : paths.slice(0, 1);
-    for (const path of sent) saved.push((await handOver(await lendExport(path), fileNameOf(path))) ?? '');
     const rest = sent.length < paths.length ? ` ${fileNameOf(paths[1])} is listed above, to share next.` : '';
-    setOutcome(
-      `${saved[0] ? `Saved to ${saved[0]}` : `Exported ${sent.map(fileNameOf).join(' and ')}.`}${rest}`,
-    );
+    setOutcome((await sendOut(...sent)) + rest);
   }
 
-  const print = async (path: string) => printPdf(await lendExport(path));
+  const print = async (path: string) => printPdf(await lendFile(path));
 
   const footer = (
     <>

@@ -1,9 +1,7 @@
-import { UserError } from '@puzzle-book/engine/core/errors';
 import { step } from '@puzzle-book/engine/core/job';
 import type { OutputFile } from '@puzzle-book/engine/export/files';
 import type { ExportRecord } from '@puzzle-book/engine/library/exports';
 import { library } from '../../library';
-import { lendUri, type LentUri } from '../../platform/uris';
 import type { RunJob } from '../../ui/useTask';
 
 /** One export: a file, and its answers if they go apart. */
@@ -29,9 +27,3 @@ export async function exportProject(id: string, deliveries: Delivery[], run: Run
 
 export const filesOf = ({ fileUri, answersUri }: ExportRecord): string[] =>
   answersUri ? [fileUri, answersUri] : [fileUri];
-
-export async function lendExport(path: string): Promise<LentUri> {
-  const lent = await lendUri(path);
-  if (!lent) throw new UserError('This file is no longer on the device. Export it again.');
-  return lent;
-}

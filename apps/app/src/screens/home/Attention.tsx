@@ -6,6 +6,7 @@ import { Fault } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { useTask } from '../../ui/useTask';
 import { when } from '../../ui/when';
+import { backUp } from '../settings/backUp';
 import type { Shelves } from './useShelves';
 
 interface Props {
@@ -47,6 +48,11 @@ export function Attention({ shelves, onOpen, onChange }: Props) {
           {removal('Delete', 'this project', () => library.deleteProject(id))}
         </Notice>
       ))}
+      {shelves.needsBackup ? (
+        <Notice message="Your work has gone over a week without a backup. Clearing this site’s data would erase it.">
+          <Button label="Back up now" onPress={() => task.start((run) => backUp(run).then(onChange))} />
+        </Notice>
+      ) : null}
       <Fault>{task.fault}</Fault>
       {dialog}
     </>

@@ -1,4 +1,4 @@
-import { mdiClose, mdiMagnify, mdiPlus } from '@mdi/js';
+import { mdiClose, mdiCogOutline, mdiMagnify, mdiPlus } from '@mdi/js';
 import { bookKind } from '@puzzle-book/engine/book/book';
 import type { ProjectRow } from '@puzzle-book/engine/library/projects';
 import { withoutAccents } from '@puzzle-book/engine/words/spelling';
@@ -15,6 +15,7 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { PAGE_SHADOW, usePalette } from '../../ui/theme';
+import { AdSlot } from '../AdSlot';
 import { ToolTiles } from '../picker/ToolTiles';
 import { Attention } from './Attention';
 import { ProjectCard } from './ProjectCard';
@@ -93,6 +94,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           ) : rows.length > 0 ? (
             <IconButton icon={mdiMagnify} label="Search" onPress={() => setQuery('')} />
           ) : null}
+          <IconButton icon={mdiCogOutline} label="Settings" onPress={() => navigation.navigate('Settings')} />
         </Row>
         <FlatList
           data={shown}
@@ -130,6 +132,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           <Icon path={mdiPlus} color={onAccent} size={28} />
         </Touch>
       </ReadingColumn>
+      <AdSlot />
       {menuRow ? (
         <ProjectMenu
           row={menuRow}

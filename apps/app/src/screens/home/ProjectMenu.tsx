@@ -1,4 +1,4 @@
-import { mdiContentCopy, mdiPencilOutline, mdiTrashCanOutline } from '@mdi/js';
+import { mdiContentCopy, mdiPencilOutline, mdiTrashCanOutline, mdiTrayArrowDown } from '@mdi/js';
 import type { ProjectRow } from '@puzzle-book/engine/library/projects';
 import { useState } from 'react';
 import { library } from '../../library';
@@ -8,11 +8,13 @@ import { Field } from '../../ui/Field';
 import { Column, Fault } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useTask } from '../../ui/useTask';
+import { backUp } from '../settings/backUp';
 
 /** One dialog for all three steps, since iOS cannot open a second while the first is closing. */
 export function ProjectMenu({ row, onClose }: { row: ProjectRow; onClose: () => void }) {
   const [step, setStep] = useState<'menu' | 'rename' | 'delete'>('menu');
   const [name, setName] = useState(row.name);
+  const [outcome, setOutcome] = useState('');
   const task = useTask();
   const perform = (work: () => Promise<unknown>) => () => task.start(() => work().then(onClose));
   const rename = perform(() => library.renameProject(row.id, name));
@@ -36,7 +38,17 @@ export function ProjectMenu({ row, onClose }: { row: ProjectRow; onClose: () => 
             label="Duplicate"
             onPress={perform(() => library.duplicateProject(row.id))}
           />
+          <Button
+            icon={mdiTrayArrowDown}
+            label="Back up"
+            onPress={() => task.start(async (run) => setOutcome(await backUp(run, row)))}
+          />
           <Button icon={mdiTrashCanOutline} label="Delete" onPress={() => setStep('delete')} />
+          {outcome ? (
+            <Text role="status" size="small" selectable>
+              {outcome}
+            </Text>
+          ) : null}
           <Fault>{task.fault}</Fault>
         </Column>
       ) : step === 'rename' ? (

@@ -4,19 +4,35 @@ import type { ProjectRow } from '@puzzle-book/engine/library/projects';
 import type { Listing } from '@puzzle-book/engine/library/rows';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { library } from '../../library';
 
-export type Shelves = Listing<ProjectRow> & { drafts: StoredDraft[] };
+export type Shelves = Listing<ProjectRow> & { drafts: StoredDraft[]; needsBackup: boolean };
+
+const LONG_WITHOUT_BACKUP_MS = 7 * 24 * 60 * 60 * 1000;
+
+/** Only in a browser, where clearing the site's data erases the library. */
+async function needsBackup(projects: ProjectRow[]): Promise<boolean> {
+  if (Platform.OS !== 'web') return false;
+  const last = (await library.lastBackup()) ?? '';
+  const longAgo = new Date(Date.now() - LONG_WITHOUT_BACKUP_MS).toISOString();
+  const work = [...projects, ...(await library.listNotes()).rows];
+  return last < longAgo && work.some(({ createdAt, updatedAt }) => updatedAt > last && createdAt < longAgo);
+}
+
+async function readShelves(): Promise<Shelves> {
+  const [listing, drafts] = await Promise.all([library.listProjects(), library.listDrafts()]);
+  return { ...listing, drafts, needsBackup: await needsBackup(listing.rows) };
+}
 
 /** What Home lists. It is read again whenever Home comes back into view, since another tab may have saved. */
 export function useShelves() {
   const [shelves, setShelves] = useState<Shelves>();
   const [fault, setFault] = useState<string>();
   const refresh = useCallback(() => {
-    Promise.all([library.listProjects(), library.listDrafts()]).then(
-      ([listing, drafts]) => {
-        setShelves({ ...listing, drafts });
+    readShelves().then(
+      (read) => {
+        setShelves(read);
         setFault(undefined);
       },
       (error: unknown) => setFault(messageOf(error)),

@@ -1,6 +1,7 @@
 import type { ScreenProps } from '../../routes';
 import { ReadingColumn } from '../../ui/layout';
 import { Header, Screen, Scroller } from '../../ui/Screen';
+import { AdSlot } from '../AdSlot';
 import { ToolTiles } from './ToolTiles';
 
 export function ToolPickerScreen({ navigation }: ScreenProps<'ToolPicker'>) {
@@ -12,6 +13,7 @@ export function ToolPickerScreen({ navigation }: ScreenProps<'ToolPicker'>) {
           <ToolTiles opening="replace" />
         </Scroller>
       </ReadingColumn>
+      <AdSlot />
     </Screen>
   );
 }

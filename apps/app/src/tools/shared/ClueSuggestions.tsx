@@ -1,3 +1,4 @@
+import { loadPacks } from '@puzzle-book/engine/words/packs/pack';
 import { useState } from 'react';
 import { Button, Touch } from '../../ui/Button';
 import { Hint } from '../../ui/Card';
@@ -13,7 +14,7 @@ export function ClueSuggestions({ word, onPick }: { word: string; onPick: (clue:
 
   async function suggest() {
     const { suggestClues } = await import('@puzzle-book/engine/words/suggestClues');
-    setFound({ word, clues: suggestClues(word) });
+    setFound({ word, clues: suggestClues(word, await loadPacks()) });
   }
 
   if (found?.word !== word) {

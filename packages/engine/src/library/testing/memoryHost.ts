@@ -1,3 +1,4 @@
+import { concatenated } from '../../core/sink';
 import { createQueue } from '../host';
 
 let ids = 0;
@@ -21,7 +22,7 @@ export function memoryHost(disk = { files: new Map(), keys: new Map(), exclusive
       ],
       read: async (path) => disk.files.get(path) ?? null,
       append: async (path, bytes) =>
-        void disk.files.set(path, Uint8Array.from([...(disk.files.get(path) ?? []), ...bytes])),
+        void disk.files.set(path, concatenated([disk.files.get(path) ?? [], bytes])),
       async move(from, to) {
         if (disk.files.has(to)) throw new Error(`${to} exists`);
         disk.files.set(to, disk.files.get(from));
@@ -30,6 +31,7 @@ export function memoryHost(disk = { files: new Map(), keys: new Map(), exclusive
       async remove(path) {
         for (const key of [path, ...under(path)]) disk.files.delete(key);
       },
+      usedBytes: async () => [...disk.files.values()].reduce((sum, { length }) => sum + length, 0),
       freeBytes: async () => Infinity,
     },
   };

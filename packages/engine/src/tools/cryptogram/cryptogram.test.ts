@@ -28,20 +28,17 @@ test('the page shows the code, the starters and the signs, and the answer the se
   const [puzzle, answer] = pagesOf(tool, made, DEFAULT_PAGE_SETUP, fonts).pages.map(textOf);
   const [{ plain, cipher }] = made.puzzles;
   const coded = (word) => [...word].map((letter) => cipher[plain.indexOf(letter)]).join('');
-  expect(puzzle).toBe(
-    [
-      'T’',
-      coded('ITS'),
-      '4',
-      '’,',
-      coded('OCLOCK'),
-      'T',
-      coded('TEA'),
-      'T!',
-      coded('TIME'),
-      '— A. Hatter',
-    ].join('\n'),
-  );
+  const lines = [
+    'T',
+    `${coded('IT')}’${coded('S')}`,
+    '4',
+    `${coded('O')}’${coded('CLOCK')},`,
+    'T',
+    coded('TEA'),
+    'T',
+    `${coded('TIME')}!`,
+  ];
+  expect(puzzle).toBe([...lines, '— A. Hatter'].join('\n'));
   expect(answer).toContain('It’s 4 o’clock, tea time!');
 });
 

@@ -44,12 +44,12 @@ export function* generateMaze(form: Form, difficulty: Level, seed: number): Job<
   const random = createRandom(seed);
   const cellBehind = (door: number) => plan.walls[door].cells[0];
   for (let tries = 0; tries < MOST_TRIES; tries++) {
-    // It is dug from the goal, so a cell's depth is the length of the route from it.
+    // It is dug from the goal, so a cell's depth is the length of the route from it. Less branching makes it longer.
     const exit = plan.exits[random.below(plan.exits.length)] as number | undefined;
     const { open, parents, depths, children } = dig(
       plan,
       exit === undefined ? 0 : cellBehind(exit),
-      branching,
+      branching / (1 + tries),
       random,
     );
     const entrance = plan.entrances.reduce((best, door) =>
