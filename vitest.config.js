@@ -14,6 +14,7 @@ export default defineConfig({
     projects: [
       project('engine', ['packages/engine/**/*.test.ts']),
       project('command', ['apps/cli/**/*.test.ts']),
+      project('prebuild', ['tooling/*.test.js']),
       project('hermes', ['tooling/hermes/*.test.js']),
     ],
   },

@@ -11,6 +11,18 @@ export const CLUE_LINES = readFileSync(new URL('../examples/solar-system.txt', i
 
 export const COFFEE = fileURLToPath(new URL('../examples/coffee.jpg', import.meta.url));
 
+export const TOOL_NAMES = [
+  'Photo Editor',
+  'Crossword',
+  'Word Search',
+  'Number Puzzle',
+  'Coloring Page',
+  'Maze',
+  'Word Scramble',
+  'Cryptogram',
+  'Fill-In',
+];
+
 export function drive(page) {
   const control = (name, role = 'button') => page.getByRole(role, { name, exact: true });
   const app = {
@@ -32,8 +44,35 @@ export function drive(page) {
     async start(tool = 'Word Search') {
       await page.goto('/');
       await app.tap('New project');
+      await app.tap(/^More puzzles/);
       await app.tap(new RegExp(`^${tool}: `));
       await expect(control(/^(Generate|Choose a photo)$/)).toBeVisible();
+    },
+    async tryExample(tool) {
+      await app.start(tool);
+      if (!/Number|Maze/.test(tool)) await app.tap('Try an example');
+      if (!/Photo/.test(tool)) await app.tap(/^(Generate|Convert)$/);
+      await expect(control('Export')).toBeEnabled({ timeout: 30_000 });
+    },
+    async startBook(starter, title = 'Test Book') {
+      await page.goto('/');
+      await app.tap(/^Make a book: /);
+      await app.type('Title', title);
+      await app.type('Author', 'A. Writer');
+      await app.tap(new RegExp(`^${starter}: `));
+    },
+    type: (field, text) => control(field, 'textbox').fill(text),
+    /** A wide window always shows the check. */
+    async openCheck() {
+      if (page.viewportSize().width < 1200) await app.tap(/^Check/, 'tab');
+    },
+    async exportBook() {
+      const downloads = [];
+      page.on('download', (download) => downloads.push(download));
+      await control('Export').click({ timeout: 120_000 });
+      await app.tap('Export book');
+      await expect.poll(() => downloads.length, { timeout: 60_000 }).toBe(2);
+      return Promise.all(downloads.map((download) => download.path()));
     },
     async pick(file, button = 'Choose a photo') {
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap(button)]);

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { drive, test } from './app.js';
+import { drive, TEN_WORDS, test } from './app.js';
 
 test('a saved puzzle reopens with the same grid, and Backwards still off', async ({ app, page }) => {
   await app.make('Sky');
@@ -108,4 +108,75 @@ test('an address of a project that is not here says so', async ({ app, page }) =
   await app.see('It is not on this device');
   await app.tap('Back');
   await app.see('No projects yet');
+});
+
+test('a reload in the middle of a save or an export loses nothing', async ({ app, page }) => {
+  const reloadOnPress = (name) =>
+    Promise.all([
+      page.waitForEvent('load'),
+      app.control(name).evaluate((button) => {
+        button.click();
+        setTimeout(() => location.reload(), 5);
+      }),
+    ]);
+  await app.make('Sky');
+  await expect.poll(async () => (await app.records('drafts'))[0]?.project.payload.grid).toBeTruthy();
+  const [{ project }] = await app.records('drafts');
+  await reloadOnPress('Save');
+  await app.tap('Export');
+  await app.tap('PNG', 'radio');
+  await reloadOnPress('Export PNG');
+  await app.tap('Export');
+  expect((await app.download('Export PDF')).name).toBe('Sky.pdf');
+  expect(await app.records('projects')).toMatchObject([{ payload: project.payload }]);
+});
+
+test('a damaged record is named and kept, and the others open', async ({ app, page }) => {
+  await app.make('Sky');
+  await app.save();
+  await page.evaluate(async () => {
+    const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const store = (await done(indexedDB.open('puzzle-book-creator')))
+      .transaction('pieces', 'readwrite')
+      .objectStore('pieces');
+    await done(store.put(new TextEncoder().encode('{"formatVersion":2,"id":'), ['projects/torn.1.json', 0]));
+  });
+  await page.goto('/');
+  await app.see(/damaged/);
+  await app.tap(/^Open Sky/);
+  await app.see('10 of 10 words placed');
+  expect((await app.stored()).map(({ path }) => path)).toContain('projects/torn.1.json');
+});
+
+test('a double tap on Generate, Save or Delete acts once', async ({ app }) => {
+  for (const title of ['One', 'Two']) {
+    await app.start();
+    await app.box.fill(TEN_WORDS.join('\n'));
+    await app.setTitle(title);
+    await app.control('Generate').dblclick();
+    await app.see('10 of 10 words placed');
+    await app.control('Save').dblclick();
+    await app.see(/^Saved$/);
+  }
+  await app.tap('Back');
+  await expect(app.rows).toHaveCount(2);
+  await app.tap(/^More.*Two/);
+  await app.tap('Delete');
+  await app.see(/^Delete “Two”/);
+  await app.control('Delete').dblclick();
+  await expect(app.rows).toHaveText([/^One/]);
+  expect(await app.records('projects')).toMatchObject([{ name: 'One' }]);
+});
+
+test('Back in the middle of a job keeps what is made, and the job goes on from there', async ({
+  app,
+  page,
+}) => {
+  await app.startBook('Graded sudoku');
+  await expect(app.control('Cancel')).toBeVisible();
+  await app.tap('Back');
+  await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
+  await app.tap(/^Open Test Book/);
+  await expect(app.control('Export')).toBeVisible({ timeout: 60_000 });
+  await app.see(/300 puzzles/);
 });

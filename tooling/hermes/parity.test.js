@@ -67,3 +67,9 @@ test.concurrent('Hermes reads list files as Node does', async () => {
   expect(node.map(({ entries }) => entries.length)).toEqual([5, 5, 5, 2]);
   expect(hermes).toEqual(node);
 });
+
+test.concurrent('Hermes makes the same mazes, scrambles, cryptograms and fill-ins as Node', async () => {
+  const [node, hermes] = await onBoth('../../bench/workloads/extras.js', 'makeSome');
+  expect(node.flat()).toHaveLength(12);
+  expect(hermes).toEqual(node);
+});

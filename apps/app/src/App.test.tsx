@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import {
   getMediaLibraryPermissionsAsync,
@@ -9,15 +9,12 @@ import {
 import { printAsync } from 'expo-print';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 import { strFromU8, strToU8 } from 'fflate';
-import { Linking } from 'react-native';
+import { BackHandler, Dimensions, Keyboard, Linking } from 'react-native';
 import { App } from './App';
 import { library } from './library';
 import { readSamplePhoto } from './platform/assets';
 import { disk } from './testing/fileSystem';
-
-configure({ asyncUtilTimeout: 60_000 });
-
-const tap = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+import { tap } from './testing/screens';
 
 async function makePuzzle() {
   await render(<App />);
@@ -26,19 +23,6 @@ async function makePuzzle() {
   await tap('Generate');
   await screen.findByText(/16 of 16 words placed/);
 }
-
-afterEach(async () => {
-  // Past the pauses after which drafts are written.
-  await new Promise((resolve) => setTimeout(resolve, 600));
-  await library.listDrafts();
-});
-
-beforeEach(async () => {
-  disk.freeBytes = Infinity;
-  disk.files.clear();
-  await AsyncStorage.clear();
-  jest.mocked(isAvailableAsync).mockResolvedValue(true);
-});
 
 test('a puzzle is exported to the share sheet and the printer, and is listed after a restart', async () => {
   await makePuzzle();
@@ -172,4 +156,58 @@ test('a cancelled pick changes nothing, and a picked photo is copied, converted 
   const [{ photos }] = (await library.listProjects()).rows;
   expect(photos).toEqual([expect.stringMatching(/^photos\/.*\.jpg$/)]);
   expect(await library.readPhoto(photos[0])).not.toBeNull();
+});
+
+test('a book is started, made and exported, and its cover waits to be shared', async () => {
+  await render(<App />);
+  await tap(/^Make a book: /);
+  await fireEvent.changeText(await screen.findByLabelText('Author'), 'A. Writer');
+  await tap(/^Classroom pack: /);
+  await tap('Export');
+  await tap('Interior and cover', 'radio');
+  await tap('Export book');
+  await screen.findByText('Exported Puzzle Pack.pdf. Puzzle Pack-cover.pdf is listed above, to share next.');
+  await tap('Share Puzzle Pack-cover.pdf');
+  await waitFor(() => expect(shareAsync.mock.lastCall[0]).toMatch(/-cover\.pdf$/));
+});
+
+test('Android’s Back button asks before it leaves unsaved work', async () => {
+  const listening = jest.spyOn(BackHandler, 'addEventListener');
+  await makePuzzle();
+  const [, onBack] = listening.mock.calls.findLast(([event]) => event === 'hardwareBackPress');
+  await act(async () => expect(onBack()).toBe(true));
+  await tap('Discard');
+  expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
+});
+
+test('the preview gives way to the keyboard, and moves beside the settings when the phone is turned', async () => {
+  const listening = jest.spyOn(Keyboard, 'addListener');
+  const resize = (width, height) =>
+    act(async () => Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } }));
+  await resize(390, 844);
+  await makePuzzle();
+  const [, onShow] = listening.mock.calls.findLast(([event]) => event === 'keyboardDidShow');
+  await act(async () => onShow({ endCoordinates: { screenY: 500, height: 344 } }));
+  expect(screen.queryByTestId('desk')).toBeNull();
+  await resize(844, 390);
+  expect(screen.getByTestId('desk')).toBeOnTheScreen();
+  await resize(390, 844);
+});
+
+test('a backup goes to the share sheet, and restores from the document picker', async () => {
+  await library.addNote('mazes');
+  await render(<App />);
+  await tap('Settings');
+  await tap('Back up everything');
+  await screen.findByText(/^Exported Puzzle Book Creator backup/);
+  const [uri, { mimeType }] = shareAsync.mock.lastCall;
+  const zip = disk.files.get(uri);
+  disk.files.clear();
+  disk.files.set('file:///cache/a.zip', zip);
+  jest
+    .mocked(getDocumentAsync)
+    .mockResolvedValue({ assets: [{ name: 'a.zip', size: zip.length, uri: 'file:///cache/a.zip' }] });
+  await tap('Restore a backup');
+  await screen.findByText('Restored 1 item.');
+  expect([mimeType, (await library.listNotes()).rows[0].keyword]).toEqual(['application/zip', 'mazes']);
 });

@@ -1,24 +1,14 @@
 // Runs the built command.
-import { spawnSync } from 'node:child_process';
-import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gridIn, inkShare, largestDifference, readPdf } from '@puzzle-book/engine/export/testing/readPdf';
 import { PNG } from 'pngjs';
-import { afterEach, beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
+import { at, run } from './testing/command';
 
-const COMMAND = join(import.meta.dirname, '../../../dist/puzzle-book.js');
-let folder;
-const at = (name) => join(folder, name);
-const run = (line, ...more) =>
-  spawnSync(process.execPath, [COMMAND, ...line.split(' '), ...more], { cwd: folder, encoding: 'utf8' });
 const png = (name) => PNG.sync.read(readFileSync(at(name)));
 
-beforeEach(() => {
-  folder = mkdtempSync(join(tmpdir(), 'puzzle-book-'));
-  writeFileSync(at('list.txt'), 'Planet\nIce giant\nComet\nCafé\nЖук');
-});
-afterEach(() => rmSync(folder, { recursive: true }));
+beforeEach(() => writeFileSync(at('list.txt'), 'Planet\nIce giant\nComet\nCafé\nЖук'));
 
 test('a puzzle and its answer on 6×9 are two pages, with fonts embedded, the title as typed and no metadata', () => {
   const title = 'Tj) \\ <b> ${x} & “q”';
@@ -112,12 +102,12 @@ test.each([
   writeFileSync(at('bad.txt'), 'Planet\nApollo 11\nExtraordinary\nComet');
   writeFileSync(at('a.pdf'), 'older');
   mkdirSync(at('a-answers.pdf'));
-  const before = readdirSync(folder);
+  const before = readdirSync(at());
   const { status, stderr } = run(line);
   expect(status).toBe(1);
   expect(stderr).toContain(message);
   expect(stderr).not.toMatch(/\n +at /);
-  expect([readdirSync(folder), readFileSync(at('a.pdf'), 'utf8')]).toEqual([before, 'older']);
+  expect([readdirSync(at()), readFileSync(at('a.pdf'), 'utf8')]).toEqual([before, 'older']);
 });
 
 const CLUES = join(import.meta.dirname, '../../../examples/solar-system.txt');
@@ -145,7 +135,7 @@ test('a crossword names the words that it left out, the flags to try, and the li
     status: 1,
     stderr: expect.stringContaining('list.txt, line 2, “Ice giant”: Add a clue'),
   });
-  expect(readdirSync(folder).sort()).toEqual(['a.json', 'list.txt']);
+  expect(readdirSync(at()).sort()).toEqual(['a.json', 'list.txt']);
 });
 
 test('one word puzzle’s project is the list for another', () => {

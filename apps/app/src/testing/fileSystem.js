@@ -31,6 +31,12 @@ export class Directory extends Entry {
   get exists() {
     return disk.folders.has(this.uri);
   }
+  get size() {
+    return [...disk.files].reduce(
+      (sum, [uri, bytes]) => sum + (uri.startsWith(`${this.uri}/`) ? bytes.length : 0),
+      0,
+    );
+  }
   create({ intermediates, idempotent }) {
     need(idempotent || !this.exists, 'It exists');
     need(intermediates || this.parentDirectory.exists, 'No parent');

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { RADIUS, TOUCH, usePalette } from './theme';
 
-interface TouchProps extends Omit<PressableProps, 'style' | 'children'> {
+interface TouchProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  onPress?: () => void;
   /** What a screen reader says. Nothing can be pressed that has no name. */
   label: string;
   style?: StyleProp<ViewStyle>;
@@ -12,8 +13,15 @@ interface TouchProps extends Omit<PressableProps, 'style' | 'children'> {
 }
 
 export function Touch({ label, disabled, style, role = 'button', ...rest }: TouchProps) {
+  // In a browser, Space presses only what has the role of a button.
+  const pressBySpace: TouchProps['onKeyDown'] = (event) => {
+    if (event.nativeEvent.key !== ' ' || disabled) return;
+    event.preventDefault();
+    rest.onPress?.();
+  };
   return (
     <Pressable
+      onKeyDown={Platform.OS === 'web' && role !== 'button' ? pressBySpace : undefined}
       role={role}
       aria-label={label}
       disabled={disabled}

@@ -35,7 +35,7 @@ export function Card({ title, detail, emblem, aside, onPress, children }: Props)
   return (
     <Row gap={0} style={useCardStyle()}>
       <Touch
-        label={detail ? `${title}: ${detail}` : title}
+        label={[detail ? `${title}: ${detail}` : title, aside].filter(Boolean).join(', ')}
         onPress={onPress}
         style={[CENTERED_ROW, { flex: 1, gap: 12, padding: 12 }]}
       >

@@ -9,7 +9,7 @@ import { isPictureTool } from '../tools/pictureTool';
 import type { BasePayload, Tool } from '../tools/tool';
 import type { Book, Section } from './book';
 
-const stylesIn = remembered((_: Fonts) => new Map<string, Style>());
+const stylesIn = remembered<Fonts, [], Map<string, Style>>(() => new Map());
 
 /** One object for one look. */
 export function styleOf({ theme, font, language, largePrint, nameLine }: StyleSettings, fonts: Fonts): Style {

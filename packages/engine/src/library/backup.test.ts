@@ -84,12 +84,6 @@ test('a backup that was unpacked and packed again in a folder restores', async (
   expect((await opened().library.restore(repacked, run)).added).toBe(12);
 });
 
-const declaringSize = (size) => {
-  const zip = Buffer.from(zipSync({ 'backup.json': strToU8('{}') }));
-  zip.writeUInt32LE(size, zip.indexOf('PK\x01\x02') + 24);
-  return zip;
-};
-
 test.each([
   ['cut off', () => backup.slice(0, -30), 'not a whole ZIP'],
   ['some other ZIP', () => zipSync({ 'a.txt': strToU8('a') }), 'not a backup'],
@@ -109,7 +103,11 @@ test.each([
     () => edited({ 'projects/zz.json': strToU8('{"formatVersion":99}') }),
     'newer version',
   ],
-  ['that unpacks to 2 GB', () => declaringSize(2e9), 'up to 500 MB'],
+  [
+    'that unpacks to too much',
+    () => zipSync({ zeros: new Uint8Array(101 * 2 ** 20) }, { level: 1 }),
+    'up to 500 MB',
+  ],
   ['that lists a path outside', () => edited({ 'photos/../../evil.jpg': strToU8('x') }), 'damaged'],
 ])('an archive %s is refused before anything changes', async (_, zip, message) => {
   const { library, files } = opened();

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { draggedCrop, largestCrop } from './crop';
+import { draggedCrop, largestCrop, placedCrop, placeOfCrop } from './crop';
 import { framingMatrix, mapPoints, ROTATIONS, turned, WHOLE } from './framing';
 
 const near = (rect) =>
@@ -39,4 +39,12 @@ test('Rotate turns what is shown clockwise, mirrored or not', () => {
       expect(after).toEqual([expect.closeTo(1 - y), expect.closeTo(x)]);
     }
   }
+});
+
+test('a crop placed by numbers keeps its shape, and stays inside the picture', () => {
+  const wide = { x: 0, y: 0.25, w: 1, h: 0.5 };
+  expect(placeOfCrop(wide)).toEqual({ size: 1, across: 0.5, down: 0.5 });
+  expect(placedCrop(wide, { size: 0.5 })).toEqual(near({ x: 0.25, y: 0.375, w: 0.5, h: 0.25 }));
+  expect(placedCrop(wide, { down: 1 })).toEqual(near({ ...wide, y: 0.5 }));
+  expect(placedCrop(wide, { size: 0 })).toEqual(near({ x: 0.45, y: 0.475, w: 0.1, h: 0.05 }));
 });

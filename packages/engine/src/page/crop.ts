@@ -52,3 +52,22 @@ export function draggedCrop(
   const [x, y] = axes.map(({ anchor, before, length }) => Math.max(0, anchor - before * length));
   return { x, y, w: across.length, h: down.length };
 }
+
+/** A crop as three fractions, for those who cannot drag: of its largest size, and of the room beside and above it. */
+export interface CropPlace {
+  size: number;
+  across: number;
+  down: number;
+}
+
+export function placeOfCrop({ x, y, w, h }: Rect): CropPlace {
+  const share = (start: number, length: number) => (length > 0.999 ? 0.5 : start / (1 - length));
+  return { size: Math.max(w, h), across: share(x, w), down: share(y, h) };
+}
+
+export function placedCrop(from: Rect, change: Partial<CropPlace>): Rect {
+  const { size, across, down } = { ...placeOfCrop(from), ...change };
+  const scale = Math.max(size / Math.max(from.w, from.h), SMALLEST_CROP / Math.min(from.w, from.h));
+  const [w, h] = [from.w, from.h].map((length) => Math.min(1, length * scale));
+  return { x: across * (1 - w), y: down * (1 - h), w, h };
+}

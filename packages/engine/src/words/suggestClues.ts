@@ -1,5 +1,5 @@
-// Clues to offer for an English word. This module is large, so import { remembered } from '../core/remembered';
-import it only when they are asked for.
+// Clues to offer for an English word. This module is large, so it loads only when they are asked for.
+import { remembered } from '../core/remembered';
 import { givesAway } from './clues';
 import DICTIONARY from './dictionary.json';
 import { tidyText } from './entries';
@@ -15,7 +15,8 @@ const keyOf = (word: string) =>
 
 const cluesIn = remembered((packs: readonly Pack[]) => {
   const clues = new Map<string, string[]>();
-  for (const { word, clue } of packs.flatMap(({ entries }) => entries)) clues.set(keyOf(word), [...(clues.get(keyOf(word)) ?? []), clue]);
+  for (const { word, clue } of packs.flatMap(({ entries }) => entries))
+    clues.set(keyOf(word), [...(clues.get(keyOf(word)) ?? []), clue]);
   return clues;
 });
 

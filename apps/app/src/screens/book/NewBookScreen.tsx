@@ -3,11 +3,11 @@ import { BOOK_DEFAULTS, bookKind } from '@puzzle-book/engine/book/book';
 import { PALETTES } from '@puzzle-book/engine/book/cover/design';
 import { NAMING } from '@puzzle-book/engine/book/options';
 import { startBook, STARTERS, type Starter } from '@puzzle-book/engine/book/starters';
-import { childSeed } from '@puzzle-book/engine/core/random';
 import { problemsOf } from '@puzzle-book/engine/tools/validation';
 import { loadPacks } from '@puzzle-book/engine/words/packs/pack';
 import { useState } from 'react';
 import type { ScreenProps } from '../../routes';
+import { freshSeed } from '../../session/freshSeed';
 import { startDraft } from '../../session/startFrom';
 import { FRONTS } from '../../tools/registry';
 import { OptionFields } from '../../tools/shared/OptionFields';
@@ -36,7 +36,7 @@ export function NewBookScreen({ navigation, route }: ScreenProps<'NewBook'>) {
     const own = {
       ...route.params,
       author,
-      seed: childSeed(1, Date.now() % 2 ** 31),
+      seed: freshSeed(),
       year: new Date().getFullYear(),
     };
     const packs = starter.audience ? await loadPacks() : [];

@@ -1,8 +1,8 @@
-import { childSeed } from '@puzzle-book/engine/core/random';
 import { finishPuzzle, sameRecipe } from '@puzzle-book/engine/tools/make';
 import type { BasePayload } from '@puzzle-book/engine/tools/tool';
 import { useState } from 'react';
 import { scheduler } from '../../platform/window';
+import { freshSeed } from '../../session/freshSeed';
 import type { Session } from '../../session/session';
 import type { RunJob } from '../../ui/useTask';
 
@@ -26,7 +26,7 @@ export function useGeneration(session: Session) {
 
   async function make(run: RunJob, from: 'afresh' | 'where it stopped') {
     const before = session.project().payload;
-    const seed = childSeed(before.seed, Date.now() % 2 ** 31);
+    const seed = freshSeed(before.seed);
     let latest: BasePayload | undefined;
     let shownAt = scheduler.now();
     function onMade(made: BasePayload) {

@@ -48,6 +48,7 @@ export function ToolTiles({ opening }: { opening: 'push' | 'replace' }) {
   const { ink, card: paper } = usePalette();
   const [showsMore, setShowsMore] = useState(false);
   const more = FRONTS.filter(({ isExtra }) => isExtra);
+  const moreNames = more.map(({ tool }) => tool.name).join(', ');
   const tileOf = (front: ToolFront) => (
     <Tile
       key={front.tool.id}
@@ -86,7 +87,7 @@ export function ToolTiles({ opening }: { opening: 'push' | 'replace' }) {
         />
       </Row>
       <Touch
-        label="More puzzles"
+        label={`More puzzles: ${moreNames}`}
         aria-expanded={showsMore}
         onPress={() => setShowsMore(!showsMore)}
         style={[card, CENTERED_ROW, { padding: 16 }]}
@@ -95,7 +96,7 @@ export function ToolTiles({ opening }: { opening: 'push' | 'replace' }) {
           More puzzles
         </Text>
         <Text size="small" tone="secondary" numberOfLines={1}>
-          {more.map(({ tool }) => tool.name).join(', ')}
+          {moreNames}
         </Text>
         <Icon path={showsMore ? mdiChevronUp : mdiChevronDown} color={ink} />
       </Touch>

@@ -19,7 +19,7 @@ export function Licenses({ onClose }: { onClose: () => void }) {
         {licenses.map(({ name, license, text }) => (
           <Column key={name} gap={0}>
             <Touch
-              label={name}
+              label={`${name}: ${license}`}
               aria-expanded={name === opened}
               onPress={() => setOpened(name === opened ? undefined : name)}
               style={{ paddingVertical: 6 }}

@@ -1,6 +1,6 @@
 import { mdiFlipHorizontal, mdiRotateRight } from '@mdi/js';
 import { millimeters } from '@puzzle-book/engine/core/units';
-import { largestCrop } from '@puzzle-book/engine/page/crop';
+import { largestCrop, placedCrop, placeOfCrop } from '@puzzle-book/engine/page/crop';
 import {
   framedSize,
   framingMatrix,
@@ -19,11 +19,18 @@ import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
 import { Desk, Paper } from '../../ui/Desk';
 import { Row } from '../../ui/layout';
+import { Slider } from '../../ui/Slider';
 import { setterOf, type PanelProps, type StageProps, type Tab } from '../toolFront';
 import { CROP_REACH, CropFrame } from './CropFrame';
 import { plateOfPhoto } from './plates';
 
 const RATIOS = ['Free', 'Page', '1:1', '4:3', '3:4', '3:2', '2:3', '16:9'];
+
+const SLIDERS = [
+  ['size', 'Crop size'],
+  ['across', 'Across'],
+  ['down', 'Down'],
+] as const;
 
 const useRatio = create<string>(() => RATIOS[0]);
 
@@ -84,6 +91,17 @@ function CropPanel({ session, payload, onImport }: PanelProps<PicturePayload>) {
         value={ratio}
         onChange={choose}
       />
+      {SLIDERS.map(([part, label]) => (
+        <Slider
+          key={part}
+          label={label}
+          least={0}
+          most={100}
+          value={Math.round(100 * placeOfCrop(crop.rect)[part])}
+          onChange={(percent) => crop.set(placedCrop(crop.rect, { [part]: percent / 100 }), 'crop')}
+          onRelease={session.endStep}
+        />
+      ))}
       <Row wrap gap={16} style={{ marginLeft: -4, rowGap: 0 }}>
         <Button kind="link" label="Choose another photo" onPress={onImport} />
         {payload.crop ? (

@@ -57,3 +57,44 @@ export const gridIn = (text, size) =>
     .split('\n')
     .map((line) => line.replaceAll(' ', ''))
     .filter((line) => new RegExp(`^\\p{Lu}{${size}}$`, 'u').test(line));
+
+/** In inches, from each edge of a rendered page to its nearest ink. `null` for a blank page. */
+export function marginsOf({ width, height, data }, dpi) {
+  let [left, top, right, bottom] = [width, height, -1, -1];
+  for (let at = 0; at < width * height; at++) {
+    if (data[4 * at] > 245) continue;
+    const [x, y] = [at % width, Math.floor(at / width)];
+    [left, top, right, bottom] = [Math.min(left, x), Math.min(top, y), Math.max(right, x), y];
+  }
+  return right < 0
+    ? null
+    : {
+        left: left / dpi,
+        top: top / dpi,
+        right: (width - 1 - right) / dpi,
+        bottom: (height - 1 - bottom) / dpi,
+      };
+}
+
+/** The sizes of type on some pages, each with its texts. */
+export function typeSizesIn(path, first, last) {
+  const xml = tool('pdftohtml', [
+    '-xml',
+    '-stdout',
+    '-i',
+    '-zoom',
+    '1',
+    '-f',
+    first,
+    '-l',
+    last,
+    path,
+  ]).toString();
+  const sizes = new Map(
+    [...xml.matchAll(/<fontspec id="(\d+)" size="(\d+)"/g)].map(([, id, size]) => [id, Number(size)]),
+  );
+  return [...xml.matchAll(/<text [^>]*font="(\d+)">(.*?)<\/text>/g)].map(([, id, text]) => ({
+    size: sizes.get(id),
+    text: text.replace(/<.*?>/g, ''),
+  }));
+}

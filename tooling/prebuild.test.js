@@ -1,0 +1,43 @@
+// What the phone app asks of its user, read from the native projects that Expo writes.
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { EXPO_OFFLINE, root } from '../scripts/lib.js';
+
+const copy = mkdtempSync(join(tmpdir(), 'puzzle-book-'));
+const written = (path) => readFileSync(join(copy, 'apps/app', path), 'utf8');
+
+beforeAll(() => {
+  for (const path of ['package.json', 'apps/app/package.json', 'apps/app/app.config.js', 'apps/app/assets'])
+    cpSync(join(root, path), join(copy, path), { recursive: true });
+  symlinkSync(join(root, 'node_modules'), join(copy, 'node_modules'));
+  execFileSync(process.execPath, [join(root, 'node_modules/expo/bin/cli'), 'prebuild', '--no-install'], {
+    cwd: join(copy, 'apps/app'),
+    env: { ...process.env, ...EXPO_OFFLINE, ADMOB_ANDROID_APP_ID: '', ADMOB_IOS_APP_ID: 'ca-app-pub-1~2' },
+    stdio: 'pipe',
+  });
+});
+afterAll(() => rmSync(copy, { recursive: true }));
+
+test('Android gets the network and, up to Android 12, the photos; no ad ID, and no cloud backup', () => {
+  const manifest = written('android/app/src/main/AndroidManifest.xml');
+  const asked = manifest
+    .match(/<uses-permission .*/g)
+    .filter((line) => !line.includes('tools:node="remove"'));
+  expect(asked).toEqual([
+    expect.stringMatching(/INTERNET/),
+    expect.stringMatching(/READ_EXTERNAL_STORAGE" android:maxSdkVersion="32"/),
+    expect.stringMatching(/WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="32"/),
+  ]);
+  expect(manifest).toMatch(/\.AD_ID" tools:node="remove"/);
+  expect(manifest).toContain('android:allowBackup="false"');
+  expect(manifest).toMatch(/ads.APPLICATION_ID" android:value="ca-app-pub-3940256099942544~/);
+});
+
+test('iOS asks for the photo library alone, and has the ad ID of the build', () => {
+  const plist = written('ios/PuzzleBookCreator/Info.plist');
+  expect(plist.match(/\w+UsageDescription/g)).toEqual(['NSPhotoLibraryUsageDescription']);
+  expect(plist).toMatch(/GADApplicationIdentifier<\/key>\s*<string>ca-app-pub-1~2/);
+});
