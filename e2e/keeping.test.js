@@ -178,5 +178,5 @@ test('Back in the middle of a job keeps what is made, and the job goes on from t
   await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
   await app.tap(/^Open Test Book/);
   await expect(app.control('Export')).toBeVisible({ timeout: 60_000 });
-  await app.see(/300 puzzles/);
+  await app.see('Page 1 of 190');
 });

@@ -2,6 +2,7 @@
 import type { Painter } from '@puzzle-book/engine/export/painter';
 import type { FaceName } from '@puzzle-book/engine/page/families';
 import type { Fonts } from '@puzzle-book/engine/page/fonts';
+import { Platform } from 'react-native';
 import { readAsset } from './platform/assets';
 import { FACE_ASSETS } from './platform/faceAssets';
 import { loadSkia } from './platform/skia';
@@ -19,7 +20,10 @@ async function load(): Promise<PrintShop> {
     loadSkia(),
     Promise.all(names.map((name) => readAsset(FACE_ASSETS[name]))),
   ]);
-  return { fonts: createFonts((name) => files[names.indexOf(name)]), painter: createPainter(skia) };
+  return {
+    fonts: createFonts((name) => files[names.indexOf(name)]),
+    painter: createPainter(skia, Platform.OS !== 'web'),
+  };
 }
 
 let loading: Promise<PrintShop> | undefined;

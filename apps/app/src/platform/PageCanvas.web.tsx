@@ -1,4 +1,4 @@
-import { RGBA_8888, UNPREMULTIPLIED } from '@puzzle-book/engine/export/skia';
+import { lend, RGBA_8888, UNPREMULTIPLIED } from '@puzzle-book/engine/export/skia';
 import { useEffect, useRef } from 'react';
 import type { PageCanvasProps } from './PageCanvas';
 
@@ -10,7 +10,7 @@ export function PageCanvas({ page, painter, width, height }: PageCanvasProps) {
   useEffect(() => {
     const scale = Math.min(MOST_PIXELS_PER_POINT, window.devicePixelRatio);
     const size = { width: Math.round(width * scale), height: Math.round(height * scale) };
-    const pixels = painter.withImage(page, size.width, size.height, (image) =>
+    const pixels = lend(painter.imageOf(page, size.width, size.height), (image) =>
       image.readPixels(0, 0, { ...size, colorType: RGBA_8888, alphaType: UNPREMULTIPLIED }),
     );
     if (!canvas.current || !pixels) return;

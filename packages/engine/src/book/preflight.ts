@@ -126,7 +126,7 @@ function checkPage(book: Book, page: BookPage, marks: Mark[], count: number): Fi
 
 function checkCount(book: Book, count: number): Finding[] {
   const { least, most } = pageRange(book);
-  const stock = `${trimName(book.trim)} in ${PAPERS[book.paper].name.toLowerCase()}`;
+  const stock = `${trimName(book.trim)} with ${PAPERS[book.paper].name.toLowerCase()}`;
   if (count < least) {
     const message = `The book has ${counted(count, 'page')}, and KDP needs ${least} for ${stock}. Add puzzles for ${least - count} more, or print it at home (printer: home)`;
     return [error('pages', message, { label: 'Print at home instead', change: { printer: 'home' } })];
@@ -135,7 +135,7 @@ function checkCount(book: Book, count: number): Finding[] {
     const trim = [...TRIM_IDS]
       .reverse()
       .find((other) => pageRange({ ...book, trim: other }).most >= count && !other.startsWith('8.2'));
-    const message = `The book has ${count} pages, and KDP takes ${most} for ${stock}. Remove puzzles for ${count - most}${trim ? `, or choose ${trimName(trim)}` : ', or split it into volumes'}`;
+    const message = `The book has ${count} pages, and KDP takes ${most} for ${stock}. Take out ${counted(count - most, 'page')}${trim ? `, or choose ${trimName(trim)}` : ', or split it into volumes'}`;
     return [error('pages', message, trim && { label: `Use ${trimName(trim)}`, change: { trim } })];
   }
   return count % 2

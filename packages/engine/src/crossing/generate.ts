@@ -24,7 +24,7 @@ const POLISH = 0.7;
 const DENSEST = 0.95;
 
 /** The largest group of words that are joined by shared letters. No other word can be in the grid. */
-function linkable(words: readonly string[]): string[] {
+export function linkable(words: readonly string[]): string[] {
   let groups: { letters: Set<string>; count: number }[] = [];
   for (const word of words) {
     const joined = groups.filter(({ letters }) => [...word].some((letter) => letters.has(letter)));

@@ -5,7 +5,7 @@ import { pixelsAt } from '../core/units';
 import type { Page } from '../page/model';
 import type { Pagination } from '../page/paginate';
 import type { Painter } from './painter';
-import { pageToPng } from './png';
+import { pageToPng, pageToPngInSlices } from './png';
 import { concatenated, type Sink } from '../core/sink';
 import { pageToSvg } from './svg';
 
@@ -48,12 +48,10 @@ function filesOf(pages: Page[], stem: string, output: Output): OutputFile[] {
         : FONT_BYTES,
     *write(sink) {
       yield 0;
+      if (output.format !== 'png') return yield* wait(sink(strToU8(pageToSvg(page, output.painter))));
+      const { dpi, painter } = output;
       yield* wait(
-        sink(
-          output.format === 'png'
-            ? pageToPng(page, output.dpi, output.painter)
-            : strToU8(pageToSvg(page, output.painter)),
-        ),
+        sink(painter.isNative ? pageToPng(page, dpi, painter) : yield* pageToPngInSlices(page, dpi, painter)),
       );
     },
   }));

@@ -2,11 +2,18 @@ import type { SkCanvas, SkImage, SkTypeface } from '@shopify/react-native-skia';
 import { POINTS_PER_INCH, PRINT_DPI } from '../core/units';
 import type { Face } from '../page/fonts';
 import { inWholePixels, scaledBy } from '../page/framing';
-import { walk, type ImageItem, type Page, type PathItem, type TextItem } from '../page/model';
+import {
+  COORDINATES_OF_VERB,
+  walk,
+  type ImageItem,
+  type Page,
+  type Path,
+  type PathItem,
+  type TextItem,
+} from '../page/model';
 import { createDarkroom, type Darkroom } from './darkroom';
 import { JPEG, lend, paintImage, PNG, type SkiaApi } from './skia';
 import { createStencil } from './stencil';
-import { svgPath } from './svgPath';
 
 export interface Painter {
   darkroom: Darkroom;
@@ -14,8 +21,10 @@ export interface Painter {
   paint: (canvas: SkCanvas, page: Page, width: number, height: number, density?: number) => void;
   /** As a file for a PDF or an SVG to hold: a photo as a JPEG, and a bitmap as a PNG. */
   encode: (item: ImageItem) => Uint8Array;
-  /** Lends `use` a picture of the page, made on the CPU. */
-  withImage: <Result>(page: Page, width: number, height: number, use: (image: SkImage) => Result) => Result;
+  /** A picture of the page, made on the CPU, for the caller to dispose of. */
+  imageOf: (page: Page, width: number, height: number) => SkImage;
+  /** A phone's Skia encodes quickly, and its JavaScript does not. */
+  isNative: boolean;
 }
 
 // The values of Skia's enums, which the engine may not import.
@@ -24,10 +33,17 @@ const STROKE = 1;
 const SHARP = 0;
 const ROUND = 1;
 const NO_HINTING = 0;
+const VERBS: Record<string, number> = { M: 0, L: 1, C: 4, Z: 5 };
 
 const PRINT_QUALITY = 92;
 
-export function createPainter(skia: SkiaApi): Painter {
+/** Skia reads numbers several times faster than it reads SVG's text. */
+function commandsOf({ verbs, points }: Path): number[][] {
+  let at = 0;
+  return Array.from(verbs, (verb) => [VERBS[verb], ...points.slice(at, (at += COORDINATES_OF_VERB[verb]))]);
+}
+
+export function createPainter(skia: SkiaApi, isNative = false): Painter {
   const typefaces = new Map<Face, SkTypeface>();
   const darkroom = createDarkroom(skia);
   const stencil = createStencil(skia);
@@ -61,7 +77,7 @@ export function createPainter(skia: SkiaApi): Painter {
   }
 
   function paintPath(canvas: SkCanvas, { path, fill, stroke }: PathItem) {
-    const outline = skia.Path.MakeFromSVGString(svgPath(path));
+    const outline = skia.Path.MakeFromCmds(commandsOf(path));
     if (!outline) throw new Error('Skia cannot read a path of this page.');
     if (fill) {
       pen.setStyle(FILL);
@@ -100,11 +116,9 @@ export function createPainter(skia: SkiaApi): Painter {
   return {
     darkroom,
     paint,
-    withImage: (page, width, height, use) =>
-      lend(
-        paintImage(skia, { width, height }, (canvas) => paint(canvas, page, width, height)),
-        use,
-      ),
+    isNative,
+    imageOf: (page, width, height) =>
+      paintImage(skia, { width, height }, (canvas) => paint(canvas, page, width, height)),
     encode(item) {
       const resolution = PRINT_DPI / POINTS_PER_INCH;
       const size = inWholePixels(scaledBy(item, resolution));

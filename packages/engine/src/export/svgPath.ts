@@ -2,7 +2,6 @@ import { COORDINATES_OF_VERB, type Path } from '../page/model';
 
 export const svgNumber = (value: number): number => Math.round(value * 1000) / 1000;
 
-/** SVG's path syntax, which Skia reads too. */
 export function svgPath({ verbs, points }: Path): string {
   let text = '';
   let at = 0;

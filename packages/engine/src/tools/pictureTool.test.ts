@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { finish } from '../core/job';
+import { lend } from '../export/skia';
 import { createPainter } from '../export/painter';
 import { pngOf, skia } from '../export/testing/skia';
 import { encodeRecord } from '../library/format';
@@ -37,7 +38,7 @@ const pagesFor = (tool, payload) => pagesOf(tool, payload, DEFAULT_PAGE_SETUP, f
 
 /** The picture's colors, as rows of red, green and blue. */
 function look(tool, payload, side = 200) {
-  const pixels = painter.withImage(plateOf(pagesFor(tool, payload)[0]), side, side, (image) =>
+  const pixels = lend(painter.imageOf(plateOf(pagesFor(tool, payload)[0]), side, side), (image) =>
     image.readPixels(),
   );
   const at = (x, y) => [

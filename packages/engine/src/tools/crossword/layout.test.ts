@@ -7,7 +7,7 @@ import { fonts } from '../../page/testing/fonts';
 import { printFaults, runsOf, textOf } from '../../page/testing/inspect';
 import { THEME_IDS, THEMES } from '../../page/themes';
 import { makePuzzle, pagesOf } from '../make';
-import { drawSquares } from './squares';
+import { drawSquares } from '../../crossing/squares';
 import { crosswordTool as tool } from './tool';
 
 const make = (settings) => finish(makePuzzle(tool, { ...tool.defaults, ...tool.example, ...settings }));
