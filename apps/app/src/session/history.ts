@@ -1,4 +1,4 @@
-export const UNDO_STEPS = 30;
+const UNDO_STEPS = 30;
 
 export interface History<State> {
   past: State[];

@@ -52,7 +52,7 @@ export function stateOf(payload: BasePayload, tool: Tool): State {
 }
 
 /** Without examining it, which is left to whatever uses it first. */
-export function isWaiting(payload: BasePayload, tool: Tool): boolean {
+function isWaiting(payload: BasePayload, tool: Tool): boolean {
   const state = states.get(payload);
   if (state) return state === WAITING;
   try {

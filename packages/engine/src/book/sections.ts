@@ -49,7 +49,7 @@ export function withPieces(section: Section, pieces: Piece[]): Section {
   );
 }
 
-export function withSections(book: Book, sections: Section[]): Book {
+function withSections(book: Book, sections: Section[]): Book {
   const count = pieceCount({ sections });
   if (count <= MOST_PIECES.book) return { ...book, sections };
   throw new UserError(`That makes ${count} puzzles, and a book takes up to ${MOST_PIECES.book}.`);

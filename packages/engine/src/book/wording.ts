@@ -16,7 +16,6 @@ const ENGLISH = {
   closing:
     'Thank You\nWe hope that you enjoyed this book. If you did, a short review helps others to find it.',
   largePrint: 'Large print',
-  inside: 'Inside this book',
   easyToRead: 'Large type that is easy to read',
   answersAtBack: 'All answers at the back',
   blankBacks: 'Pictures on one side of the sheet only',
@@ -43,7 +42,6 @@ export const WORDINGS: Record<Language, Wording> = {
     closing:
       'Gracias\nEsperamos que hayas disfrutado de este libro. Si es así, una breve reseña ayudará a otros a encontrarlo.',
     largePrint: 'Letra grande',
-    inside: 'En este libro',
     easyToRead: 'Letra grande y fácil de leer',
     answersAtBack: 'Todas las soluciones al final',
     blankBacks: 'Dibujos en una sola cara de la hoja',
@@ -64,7 +62,6 @@ export const WORDINGS: Record<Language, Wording> = {
     closing:
       'Merci\nNous espérons que ce livre vous a plu. Si c’est le cas, un bref avis aidera d’autres lecteurs à le trouver.',
     largePrint: 'Gros caractères',
-    inside: 'Dans ce livre',
     easyToRead: 'De gros caractères, faciles à lire',
     answersAtBack: 'Toutes les solutions à la fin',
     blankBacks: 'Des dessins imprimés au recto seulement',
@@ -85,7 +82,6 @@ export const WORDINGS: Record<Language, Wording> = {
     closing:
       'Vielen Dank\nWir hoffen, dass dir dieses Buch gefallen hat. Eine kurze Bewertung hilft anderen, es zu finden.',
     largePrint: 'Großdruck',
-    inside: 'In diesem Buch',
     easyToRead: 'Große, gut lesbare Schrift',
     answersAtBack: 'Alle Lösungen im Anhang',
     blankBacks: 'Einseitig bedruckte Bilder',

@@ -10,5 +10,5 @@ export function firstUnprintable(text: string): string | undefined {
 /** Why `text` cannot be printed, if it cannot. */
 export function printingFault(text: string): string | undefined {
   const character = firstUnprintable(text);
-  return character && `The fonts cannot print “${character}”. They have Latin, Greek and Cyrillic letters.`;
+  return character && `The fonts cannot print “${character}”. They have Latin, Greek and Cyrillic letters`;
 }

@@ -11,7 +11,7 @@ export interface KeptPhoto {
 }
 
 /** An A4 page at 300 dpi is 3,508 pixels long, and this leaves a fifth more to crop. */
-export const LONGEST_KEPT_SIDE = 4200;
+const LONGEST_KEPT_SIDE = 4200;
 /** Up to this size a PNG, which may be a drawing with hard edges, stays one. */
 const LARGEST_KEPT_PNG = 4e6;
 const QUALITY = 93;

@@ -2,7 +2,7 @@
 import { imageSize } from 'image-size';
 import { UserError } from '../core/errors';
 
-export const MOST_MEGAPIXELS = 120;
+const MOST_MEGAPIXELS = 120;
 
 const DECODED = ['jpg', 'png', 'webp', 'gif', 'bmp'];
 const NAMES: Record<string, string> = {

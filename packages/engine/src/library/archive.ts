@@ -30,10 +30,10 @@ const manifestSchema = object({
     .required(),
 });
 
-export const damagedBackup = (cause: string): UserError =>
+const damagedBackup = (cause: string): UserError =>
   new UserError(`This backup is damaged (${cause}). Copy it again, or use another.`);
 
-export const tooLargeBackup = (): UserError =>
+const tooLargeBackup = (): UserError =>
   new UserError(`A backup may hold up to ${LARGEST_BACKUP_MB} MB. Back up the projects one at a time.`);
 
 /** Refuses to write what `openArchive` would refuse to read. */

@@ -5,7 +5,7 @@ import type { Rect } from './framing';
 /** Which side is held on each axis: -1, 1, or 0 for neither. With neither on both, the crop is moved. */
 export type Handle = [x: number, y: number];
 
-export const SMALLEST_CROP = 0.05;
+const SMALLEST_CROP = 0.05;
 
 /** The largest crop of a shape, as near the middle of `around` as it can be. */
 export function largestCrop(shape: number, around: Rect): Rect {

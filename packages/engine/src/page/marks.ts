@@ -41,7 +41,7 @@ function textBox({ glyphs, offsets, size, x, y }: TextItem): Box {
 }
 
 /** A curve lies within its handles, so this may be a little too large, but never too small. */
-export function pointsBox(points: readonly number[], reach = 0): Box {
+function pointsBox(points: readonly number[], reach = 0): Box {
   let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
   for (let at = 0; at < points.length; at += 2) {
     const x = points[at];

@@ -16,7 +16,7 @@ export interface Content {
 /** Room inside the margins for the letters that overhang their own width. */
 export const OVERHANG = 1;
 
-export const dotted = (...texts: string[]): string => texts.filter(Boolean).join(' · ');
+const dotted = (...texts: string[]): string => texts.filter(Boolean).join(' · ');
 
 /** All of the lists joined, or `null` if any is. */
 export const all = <Value>(lists: (Value[] | null)[]): Value[] | null =>

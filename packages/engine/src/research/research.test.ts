@@ -141,3 +141,10 @@ test('any text gives rows or a plain message', () => {
     { seed: 1, numRuns: 3000 },
   );
 });
+
+test('a spreadsheet’s errors and its totals are named, and never read as a competitor', () => {
+  const text = 'A,#DIV/0!,5,4,90\nB,7,Err:502,4,90\nC,7,5,4,90\nTotal,14,10,,180';
+  const { competitors, notes } = competitorsIn(rowsOfText(text));
+  expect(competitors).toMatchObject([{ title: 'C' }]);
+  expect(notes.map((note) => note.slice(0, 6))).toEqual(['Line 1', 'Line 2', 'Line 4']);
+});

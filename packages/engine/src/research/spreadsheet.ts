@@ -19,6 +19,7 @@ const HEADINGS: [keyof Competitor, RegExp][] = [
   ['reviews', /review|ratings/i],
   ['title', /title|name|^(book|competitor|product)s?$/i],
 ];
+const SUMMARY = /^((grand |sub)?totals?|sum|average|mean|median):?$/i;
 const MOST_TITLE_ROWS = 5;
 /** A spreadsheet would take these for a formula, and reads them as text after an apostrophe. */
 const FORMULA = /^'*[=+\-@\t\r]/;
@@ -61,6 +62,7 @@ export function competitorsIn(table: readonly TableRow[]): Rows {
     const faulty = FIELDS.find((field) => faults[field]);
     if (cells.slice(width).some((cell) => cell.trim()))
       read.notes.push(`Line ${line} has more than ${width} cells. Put quotes round any that holds a comma.`);
+    else if (SUMMARY.test(title.trim())) read.notes.push(`Line ${line} sums up other rows.`);
     else if (competitor) read.competitors.push(competitor);
     else if (faulty) read.notes.push(`Line ${line}, “${typed[faulty].slice(0, 40)}”: ${faults[faulty]}.`);
   }

@@ -8,8 +8,8 @@ export const FIELDS = Object.keys(COMPETITOR_FIELDS) as (keyof Competitor)[];
 export type Typed = Record<keyof Competitor, string>;
 
 const NOTHING = /^(|-+|[–—]|n\/?a|none)$/i;
-/** One figure, with a currency or a word on either side. */
-const FIGURE = /^[^\d.,\-−]*([.,]?\d(?:[\d.,'’ ]*\d)?)([^\d]*)$/;
+/** One figure, with a currency or a word on either side. A spreadsheet's “#DIV/0!” or “Err:502” is none. */
+const FIGURE = /^(?!#|Err:)[^\d.,\-−]*([.,]?\d(?:[\d.,'’ ]*\d)?)([^\d]*)$/;
 const GROUPED = /^[1-9]\d{0,2}([.,'’ ])\d{3}(?:\1\d{3})*$/;
 
 function wholeFrom(digits: string): number {

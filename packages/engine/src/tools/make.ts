@@ -10,7 +10,7 @@ import type { BasePayload, Kind, Lens, Tool } from './tool';
 import { problemsOf } from './validation';
 
 /** An editor's batch stops after this long, and keeps what it has. */
-export const BATCH_LIMIT_MS = 20_000;
+const BATCH_LIMIT_MS = 20_000;
 
 export interface Watcher<Payload> {
   /** The clock for `BATCH_LIMIT_MS`. */

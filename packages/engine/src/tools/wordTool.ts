@@ -8,7 +8,7 @@ import { BASE_DEFAULTS, BASE_FIELDS, rule, textProblems, titleRule } from './val
 import { MOST_WORDS_HELD } from './wordList';
 
 export const MOST_VERSIONS = 30;
-export const LONGEST_INSTRUCTIONS = 200;
+const LONGEST_INSTRUCTIONS = 200;
 
 export interface ClassSettings {
   /** `null` prints none, and '' the tool's own wording in the puzzle's language. */

@@ -7,9 +7,7 @@ export type Cells = Int32Array;
 
 export const FILLED = 16;
 export const CANDIDATES = 0xffff;
-export const IMPOSSIBLE = -1;
-
-export const isOneBit = (bits: number): boolean => (bits & (bits - 1)) === 0;
+const IMPOSSIBLE = -1;
 
 export function countBits(bits: number): number {
   let count = 0;
