@@ -139,10 +139,14 @@ test('a damaged record is named and kept, and the others open', async ({ app, pa
     const store = (await done(indexedDB.open('puzzle-book-creator')))
       .transaction('pieces', 'readwrite')
       .objectStore('pieces');
-    await done(store.put(new TextEncoder().encode('{"formatVersion":2,"id":'), ['projects/torn.1.json', 0]));
+    for (const folder of ['projects', 'drafts'])
+      await done(
+        store.put(new TextEncoder().encode('{"formatVersion":2,"id":'), [`${folder}/torn.1.json`, 0]),
+      );
   });
   await page.goto('/');
-  await app.see(/damaged/);
+  await app.see(/^A project cannot be opened.*damaged/);
+  await app.see(/^Some unsaved work cannot be opened/);
   await app.tap(/^Open Sky/);
   await app.see('10 of 10 words placed');
   expect((await app.stored()).map(({ path }) => path)).toContain('projects/torn.1.json');

@@ -35,21 +35,27 @@ export function createDrafts(host: Host) {
   const shelf = createShelf(host, 'drafts', decodeDraft);
   const isNewest = async ({ id, revision }: DraftKey) => (await shelf.revisions()).get(id)?.[0] === revision;
 
+  /** Newest first. One that cannot be read is left for the release that can. */
+  async function read() {
+    const drafts: StoredDraft[] = [];
+    const unreadable: { key: DraftKey; reason: string }[] = [];
+    for (const [id, revisions] of await shelf.revisions()) {
+      const key = { id, revision: revisions[0] };
+      try {
+        const stored = await shelf.load(id, revisions);
+        if (stored) drafts.push({ ...stored.value, key });
+      } catch (error) {
+        if (!(error instanceof UserError)) throw error;
+        unreadable.push({ key, reason: error.message });
+      }
+    }
+    return { drafts: newestFirst(drafts, (draft) => draft.project.updatedAt), unreadable };
+  }
+
   return {
     shelf,
-    /** Newest first. One that cannot be read is left for the release that can. */
-    async list(): Promise<StoredDraft[]> {
-      const drafts: StoredDraft[] = [];
-      for (const [id, revisions] of await shelf.revisions()) {
-        try {
-          const stored = await shelf.load(id, revisions);
-          if (stored) drafts.push({ ...stored.value, key: { id, revision: revisions[0] } });
-        } catch (error) {
-          if (!(error instanceof UserError)) throw error;
-        }
-      }
-      return newestFirst(drafts, (draft) => draft.project.updatedAt);
-    },
+    read,
+    list: async () => (await read()).drafts,
     /** Replaces the draft at `previous`, unless another tab has carried that one on: then both are kept. */
     async keep(draft: Draft, previous: DraftKey | null): Promise<DraftKey> {
       const id = previous && (await isNewest(previous)) ? previous.id : host.newId();

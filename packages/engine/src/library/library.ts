@@ -42,11 +42,11 @@ export function createLibrary(host: Host) {
   async function removeUnusedPhotos() {
     const paths = await photos.paths();
     if (paths.length === 0) return;
-    const [{ rows, unreadable }, unsaved] = [await projects.list(), await drafts.list()];
-    if (unreadable.length > 0 || unsaved.length < (await drafts.shelf.revisions()).size) return;
+    const [{ rows, unreadable }, unsaved] = [await projects.list(), await drafts.read()];
+    if (unreadable.length + unsaved.unreadable.length > 0) return;
     const used = new Set([
       ...rows.flatMap((row) => row.photos),
-      ...unsaved.flatMap(({ project }) => photosIn(project)),
+      ...unsaved.drafts.flatMap(({ project }) => photosIn(project)),
     ]);
     for (const path of paths) if (!used.has(path)) await files.remove(path);
   }
@@ -98,6 +98,7 @@ export function createLibrary(host: Host) {
     }),
     addPhoto: alone(photos.add),
     readPhoto: alone(photos.read),
+    readDrafts: alone(drafts.read),
     listDrafts: alone(drafts.list),
     keepDraft: alone(drafts.keep),
     discardDraft: alone(drafts.discard),

@@ -37,9 +37,18 @@ export function Attention({ shelves, onOpen, onChange }: Props) {
 
   return (
     <>
-      {shelves.drafts.map(({ key, project }) => (
+      {shelves.unsaved.drafts.map(({ key, project }) => (
         <Notice key={key.id} message={`Unsaved work: “${project.name}” · ${when(project.updatedAt)}`}>
           <Button label="Continue" onPress={() => onOpen({ id: project.id, draft: key.id })} />
+          {removal('Discard', 'the unsaved work', () => library.discardDraft(key))}
+        </Notice>
+      ))}
+      {shelves.unsaved.unreadable.map(({ key, reason }) => (
+        <Notice
+          key={key.id}
+          kind="error"
+          message={`Some unsaved work cannot be opened, and is kept as it is. ${reason}`}
+        >
           {removal('Discard', 'the unsaved work', () => library.discardDraft(key))}
         </Notice>
       ))}

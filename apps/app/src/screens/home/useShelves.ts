@@ -1,5 +1,4 @@
 import { messageOf } from '@puzzle-book/engine/core/errors';
-import type { StoredDraft } from '@puzzle-book/engine/library/drafts';
 import type { ProjectRow } from '@puzzle-book/engine/library/projects';
 import type { Listing } from '@puzzle-book/engine/library/rows';
 import { useFocusEffect } from '@react-navigation/native';
@@ -7,7 +6,10 @@ import { useCallback, useState } from 'react';
 import { AppState, Platform } from 'react-native';
 import { library } from '../../library';
 
-export type Shelves = Listing<ProjectRow> & { drafts: StoredDraft[]; needsBackup: boolean };
+export type Shelves = Listing<ProjectRow> & {
+  unsaved: Awaited<ReturnType<typeof library.readDrafts>>;
+  needsBackup: boolean;
+};
 
 const LONG_WITHOUT_BACKUP_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -21,8 +23,8 @@ async function needsBackup(projects: ProjectRow[]): Promise<boolean> {
 }
 
 async function readShelves(): Promise<Shelves> {
-  const [listing, drafts] = await Promise.all([library.listProjects(), library.listDrafts()]);
-  return { ...listing, drafts, needsBackup: await needsBackup(listing.rows) };
+  const [listing, unsaved] = await Promise.all([library.listProjects(), library.readDrafts()]);
+  return { ...listing, unsaved, needsBackup: await needsBackup(listing.rows) };
 }
 
 /** What Home lists. It is read again whenever Home comes back into view, since another tab may have saved. */
