@@ -125,6 +125,7 @@ export function* drawingArt(raster: Raster, detail: Detail, threshold: number): 
   const level = Math.max(FAINTEST, threshold / 255);
   const gray = blurred(toGray(raster, new Float32Array(width * height)), raster, ...blurs);
   const darkness = yield* step(darknessOf(gray, raster), 1, 3);
+  yield 0.68;
   const ink = inkOf(darkness, raster, level);
   const isAtEdge = (pixel: number) =>
     (pixel + 2) % width < 4 || pixel < 2 * width || pixel >= (height - 2) * width;
@@ -142,7 +143,9 @@ export function* drawingArt(raster: Raster, detail: Detail, threshold: number): 
   const lines = thin(ink.slice(), width);
   yield 0.78;
   pruneSpurs(openCrampedCells(lines, raster, cell, darkness), width, spur);
+  yield 0.79;
   bridgeGaps(lines, raster, BRIDGE);
+  yield 0.8;
   const solid = yield* step(partSolids(lines, ink, raster), 8, 10);
   yield 0.9;
   return vectorArt(

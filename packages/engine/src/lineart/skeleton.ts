@@ -17,28 +17,31 @@ export function thin(mask: Mask, width: number): Mask {
     for (let side = 0; side < 8; side++) around |= mask[pixel + ring[side]] << side;
     return REMOVABLE[around] === 1;
   };
-  // Only the rim is looked at, so that a wide area costs its pixels once, and not once for each layer.
+  // A round looks only at the pixels beside those that have just gone, so a wide area costs its pixels once.
   let rim = pixelsOf(mask).filter(
     (pixel) => !(mask[pixel - width] & mask[pixel + width] & mask[pixel - 1] & mask[pixel + 1]),
   );
-  const onRim = new Uint8Array(mask.length);
-  paint(onRim, rim, 1);
-  for (let peeled = true; peeled; rim = rim.filter((pixel) => mask[pixel])) {
-    peeled = false;
+  const listedFor = new Uint16Array(mask.length);
+  for (const pixel of rim) listedFor[pixel] = 1;
+  for (let round = 1; rim.length > 0; round++) {
+    const next: number[] = [];
     for (const outward of [-width, width, -1, 1]) {
       // Judged all at once, or a line two pixels thick would be eaten from its end.
       const going = rim.filter(
         (pixel) => mask[pixel + outward] === 0 && mask[pixel] === 1 && removable(pixel),
       );
       paint(mask, going, 0);
-      for (const pixel of going) {
-        peeled = true;
-        for (let side = 0; side < 8; side += 2) {
-          const bared = pixel + ring[side];
-          if (mask[bared] === 1 && onRim[bared] === 0) onRim[(rim[rim.length] = bared)] = 1;
+      for (let at = 0; at < going.length; at++) {
+        for (let side = 0; side < 8; side++) {
+          const bared = going[at] + ring[side];
+          if (mask[bared] === 0 || listedFor[bared] > round) continue;
+          if (listedFor[bared] < round) rim.push(bared);
+          listedFor[bared] = round + 1;
+          next.push(bared);
         }
       }
     }
+    rim = next;
   }
   return mask;
 }
