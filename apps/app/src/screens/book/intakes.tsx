@@ -42,7 +42,7 @@ function ByCount({ session, section, edit }: Props) {
   return (
     <Stepper
       label="Number of puzzles"
-      steps={['Fewer puzzles', /^More puzzles/]}
+      steps={['Fewer puzzles', 'More puzzles']}
       least={1}
       most={MOST_PIECES.section}
       value={section.pieces.length}

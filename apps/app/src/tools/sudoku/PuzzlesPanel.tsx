@@ -48,7 +48,7 @@ export function PuzzlesPanel({ session, payload }: PanelProps<SudokuPayload>) {
       ) : null}
       <Stepper
         label="Number of puzzles"
-        steps={['Fewer puzzles', /^More puzzles/]}
+        steps={['Fewer puzzles', 'More puzzles']}
         {...COUNT}
         value={payload.count}
         onChange={(count) => session.set({ count }, 'count')}
