@@ -18,6 +18,8 @@ async function store(session: AnySession, base: number): Promise<void> {
     ? workshopOf(session).store.getState().proof?.cover.front
     : previewOf(session as Session, project).pages.at(0);
   const thumbnail = page ? pageToPng(page, THUMBNAIL_DPI, session.shop.painter) : null;
+  // A draft that outlives the save, by a kill, is then the same as it, and is known to be spent.
+  await session.drafts.flush();
   const { revision } = await library.saveProject(project, base, thumbnail);
   // The next change starts a new undo step, so that Undo can return to what was saved.
   session.endStep();

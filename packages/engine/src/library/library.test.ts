@@ -297,3 +297,11 @@ describe('photos', () => {
       expect(await library.readPhoto(path)).toBeNull();
   });
 });
+
+test('a draft that a kill leaves behind its own save is dropped, and one that differs is kept', async () => {
+  const library = createLibrary(memoryHost());
+  await library.keepDraft({ project: project('main'), base: 0, typed: '' }, null);
+  await library.keepDraft({ project: project('main', 'Another tab’s'), base: 0, typed: '' }, null);
+  await library.saveProject(project('main'), 0, null);
+  expect(await library.listDrafts()).toMatchObject([{ project: { name: 'Another tab’s' } }]);
+});

@@ -1,13 +1,14 @@
 // The user's work. Each call runs alone, and completes or changes nothing.
+import { dequal } from 'dequal/lite';
 import { strToU8 } from 'fflate';
 import type { Job } from '../core/job';
 import { restoreBackup, writeBackup } from './backup';
-import { createDrafts } from './drafts';
+import { createDrafts, type StoredDraft } from './drafts';
 import { createExports, EXPORTED } from './exports';
 import { bestEffort, type Host } from './host';
 import { createNotes } from './notes';
 import { createPhotos } from './photos';
-import { photosIn } from './project';
+import { photosIn, type Project } from './project';
 import { createProjects, THUMBNAILS } from './projects';
 import { SCRATCH } from './shelf';
 
@@ -81,6 +82,25 @@ export function createLibrary(host: Host) {
 
   const lastBackup = () => host.keys.getItem(LAST_BACKUP).catch(() => null);
 
+  /** A kill just after a save leaves its draft behind, which is no unsaved work and no conflict. */
+  async function isSpent({ project, base, typed }: StoredDraft): Promise<boolean> {
+    const contentOf = ({ name, pageSetup, payload }: Project) => [name, pageSetup, payload];
+    const [revision = 0] = (await projects.shelf.revisions()).get(project.id) ?? [];
+    if (revision <= base || typed.trim()) return false;
+    const saved = await projects.shelf.load(project.id).catch(() => null);
+    return saved !== null && dequal(contentOf(saved.value), contentOf(project));
+  }
+
+  async function readDrafts() {
+    const found = await drafts.read();
+    const unsaved: StoredDraft[] = [];
+    for (const draft of found.drafts) {
+      if (await isSpent(draft)) await bestEffort(drafts.discard(draft.key));
+      else unsaved.push(draft);
+    }
+    return { ...found, drafts: unsaved };
+  }
+
   async function discardDraftsOf(id: string) {
     for (const { project, key } of await drafts.list()) if (project.id === id) await drafts.discard(key);
   }
@@ -98,8 +118,8 @@ export function createLibrary(host: Host) {
     }),
     addPhoto: alone(photos.add),
     readPhoto: alone(photos.read),
-    readDrafts: alone(drafts.read),
-    listDrafts: alone(drafts.list),
+    readDrafts: alone(readDrafts),
+    listDrafts: alone(async () => (await readDrafts()).drafts),
     keepDraft: alone(drafts.keep),
     discardDraft: alone(drafts.discard),
     listExports: alone(async (projectId: string) => {
