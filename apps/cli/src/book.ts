@@ -1,7 +1,7 @@
 // From a book to its preflight report and its files.
 import { parse, resolve } from 'node:path';
 import { bookKind, type Book } from '@puzzle-book/engine/book/book';
-import { describe, passedChecks, type Finding } from '@puzzle-book/engine/book/findings';
+import { describe, errorsIn, passedChecks, type Finding } from '@puzzle-book/engine/book/findings';
 import { earningsOf, money } from '@puzzle-book/engine/book/money';
 import { fillBook, type Studio } from '@puzzle-book/engine/book/pieces';
 import { AI_DISCLOSURE, formFor, preflight, proofOf, usesPacks } from '@puzzle-book/engine/book/proof';
@@ -66,7 +66,7 @@ export async function deliverBook(
   const proof = await run(proofOf(book, fonts));
   const findings = await run(preflight(book, proof));
   report(book, proof.pages.length, findings);
-  const errors = findings.filter(({ severity }) => severity === 'error').length;
+  const errors = errorsIn(findings).length;
   if (errors > 0) throw new UserError(`Preflight found ${counted(errors, 'error')}, so nothing was written.`);
 
   const photos = bookKind.photos?.(book, true) ?? [];

@@ -7,7 +7,7 @@ export type RunJob = <Result>(job: Job<Result>) => Promise<Result>;
 
 export type Task = ReturnType<typeof useTask>;
 
-type Work = (run: RunJob) => Promise<unknown>;
+export type Work = (run: RunJob) => Promise<unknown>;
 
 /** One piece of work at a time, so that a double tap does it once. Leaving the screen cancels its jobs. */
 export function useTask() {

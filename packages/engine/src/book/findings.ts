@@ -40,6 +40,14 @@ export const passedChecks = ({ printer }: Book, findings: readonly Finding[]): s
     .filter((check) => findings.every((finding) => finding.check !== check))
     .map((check) => CHECKS[check]);
 
+export const errorsIn = (findings: readonly Finding[] = []): Finding[] =>
+  findings.filter(({ severity }) => severity === 'error');
+
+export const removalOfPicture = ({ cover }: Book): Finding['fix'] => ({
+  label: 'Remove the picture',
+  change: { cover: { ...cover, picture: null } },
+});
+
 const PAGES_NAMED = 4;
 
 export function describe({ pages, message }: Finding): string {
@@ -57,8 +65,5 @@ export function merged(findings: readonly Finding[]): Finding[] {
     else first.pages.push(...finding.pages.filter((page) => page !== first.pages.at(-1)));
   }
   const all = [...byMessage.values()];
-  return [
-    ...all.filter(({ severity }) => severity === 'error'),
-    ...all.filter(({ severity }) => severity === 'warning'),
-  ];
+  return [...errorsIn(all), ...all.filter(({ severity }) => severity === 'warning')];
 }

@@ -13,7 +13,7 @@ import { tidyText } from '../words/entries';
 import { BOOK_DEFAULTS, type Book } from './book';
 import type { Cover } from './cover/cover';
 import { shrunk, wrapOf } from './cover/wrap';
-import type { CheckId, Finding } from './findings';
+import { removalOfPicture, type CheckId, type Finding } from './findings';
 import type { BookPage } from './interior';
 import { gutterFor, isColor, KDP, pageRange, PAPERS, TRIM_IDS, trimName } from './kdp';
 import { bleedOf, trimOf } from './leaf';
@@ -169,12 +169,11 @@ export function checkCover(book: Book, cover: Page & Pick<Cover, 'spineText'>, c
     label: 'Remove the spine text',
     change: { cover: { ...book.cover, spineText: false } },
   };
-  const noPicture = { label: 'Remove the picture', change: { cover: { ...book.cover, picture: null } } };
   // The ground reaches the cover's edge, and may run under the barcode.
   const isGround = ({ left, top, bottom }: Mark) => left <= 0 || top <= 0 || bottom >= wrap.height;
   const findings = [
     ...checkSizes(marks).map((finding) =>
-      finding.check === 'pictures' ? { ...finding, fix: noPicture } : finding,
+      finding.check === 'pictures' ? { ...finding, fix: removalOfPicture(book) } : finding,
     ),
     Math.abs(cover.width - wrap.width) + Math.abs(cover.height - wrap.height) > SLACK &&
       error('cover', `It is not sized for ${count} pages. Export it again`),

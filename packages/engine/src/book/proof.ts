@@ -5,7 +5,7 @@ import { MISSING_PHOTO } from '../page/pictures';
 import { withoutFaultyTexts } from '../tools/validation';
 import { bookKind, type Book } from './book';
 import { layOutCover, type Cover } from './cover/cover';
-import { merged, type Finding } from './findings';
+import { merged, removalOfPicture, type Finding } from './findings';
 import { layOutInterior, type HasPhoto, type Interior } from './interior';
 import { coverInches, PAPERS, trimName } from './kdp';
 import { checkPieces } from './pieceChecks';
@@ -29,7 +29,7 @@ export function* preflight(typed: Book, { pages, pieces, cover, coverLacksPhoto 
   const book = withoutFaultyTexts(bookKind, typed);
   const findings = yield* step(checkPieces(pieces), 0, 4);
   if (coverLacksPhoto) {
-    const fix = { label: 'Remove the picture', change: { cover: { ...book.cover, picture: null } } };
+    const fix = removalOfPicture(book);
     findings.push({ check: 'cover', severity: 'error', pages: [], message: `Cover: ${MISSING_PHOTO}`, fix });
   }
   if (book.printer === 'kdp' && pieces.length > 0) {

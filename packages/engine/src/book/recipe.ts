@@ -18,6 +18,7 @@ import { likeliest, readSettings, type Settings } from './recipeText';
 import {
   intakeOf,
   newSection,
+  packsIn,
   piecesFrom,
   withAdded,
   withCount,
@@ -222,7 +223,7 @@ export async function readRecipe(
   const faults: string[] = [];
   const sections = recipe.nested('sections');
   for (const settings of sections) {
-    const used = new Set(book.sections.flatMap(({ pieces }) => pieces.map(({ pack }) => pack)));
+    const used = packsIn(book);
     const filled = await withInputs(emptySection(book, settings), settings, pantry, used);
     if (filled.section.pieces.length === 0) {
       const [first, second] = INPUTS[intakeOf(toolOf(filled.section))];

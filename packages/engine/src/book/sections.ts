@@ -24,6 +24,9 @@ export const sectionTitle = (section: Section): string =>
 export const pieceCount = ({ sections }: Pick<Book, 'sections'>): number =>
   sections.reduce((sum, { pieces }) => sum + pieces.length, 0);
 
+export const packsIn = ({ sections }: Book): Set<string | null> =>
+  new Set(sections.flatMap(({ pieces }) => pieces.map(({ pack }) => pack)));
+
 export function newSection(book: Book, tool: Tool, settings: Partial<BasePayload> = {}): Section {
   if (book.sections.length >= MOST_SECTIONS)
     throw new UserError(`A book takes up to ${MOST_SECTIONS} sections.`);

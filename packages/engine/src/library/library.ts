@@ -83,19 +83,21 @@ export function createLibrary(host: Host) {
   const lastBackup = () => host.keys.getItem(LAST_BACKUP).catch(() => null);
 
   /** A kill just after a save leaves its draft behind, which is no unsaved work and no conflict. */
-  async function isSpent({ project, base, typed }: StoredDraft): Promise<boolean> {
+  async function isSpent({ project, base, typed }: StoredDraft, revisions: number[] = []): Promise<boolean> {
     const contentOf = ({ name, pageSetup, payload }: Project) => [name, pageSetup, payload];
-    const [revision = 0] = (await projects.shelf.revisions()).get(project.id) ?? [];
+    const [revision = 0] = revisions;
     if (revision <= base || typed.trim()) return false;
-    const saved = await projects.shelf.load(project.id).catch(() => null);
+    const saved = await projects.shelf.load(project.id, revisions).catch(() => null);
     return saved !== null && dequal(contentOf(saved.value), contentOf(project));
   }
 
   async function readDrafts() {
     const found = await drafts.read();
+    if (found.drafts.length === 0) return found;
+    const saves = await projects.shelf.revisions();
     const unsaved: StoredDraft[] = [];
     for (const draft of found.drafts) {
-      if (await isSpent(draft)) await bestEffort(drafts.discard(draft.key));
+      if (await isSpent(draft, saves.get(draft.project.id))) await bestEffort(drafts.discard(draft.key));
       else unsaved.push(draft);
     }
     return { ...found, drafts: unsaved };

@@ -1,5 +1,6 @@
 import { mdiExportVariant, mdiPlay } from '@mdi/js';
 import { bookKind } from '@puzzle-book/engine/book/book';
+import { errorsIn } from '@puzzle-book/engine/book/findings';
 import { pieceCount } from '@puzzle-book/engine/book/sections';
 import { counted } from '@puzzle-book/engine/core/counted';
 import { messageOf, UserError } from '@puzzle-book/engine/core/errors';
@@ -99,7 +100,7 @@ export function BookEditor({ session, navigation, route }: ScreenProps<'Editor'>
   };
 
   const total = pieceCount(book);
-  const errors = findings?.filter(({ severity }) => severity === 'error').length ?? 0;
+  const errors = errorsIn(findings).length;
   const check = <CheckPanel {...props} findings={findings} settled={settled} />;
   const preview = (
     <Column grow gap={0} style={{ backgroundColor: palette.desk }}>

@@ -1,5 +1,5 @@
 import { mdiCheckCircle } from '@mdi/js';
-import { describe, passedChecks, type Finding } from '@puzzle-book/engine/book/findings';
+import { describe, errorsIn, passedChecks, type Finding } from '@puzzle-book/engine/book/findings';
 import { earningsOf, money } from '@puzzle-book/engine/book/money';
 import { NAMING, PRICING } from '@puzzle-book/engine/book/options';
 import { AI_DISCLOSURE, formFor, usesPacks } from '@puzzle-book/engine/book/proof';
@@ -58,7 +58,7 @@ export function CheckPanel({
   // Once shown, the fields stay, or they would vanish at the first letter typed.
   const [asksNames, setAsksNames] = useState(false);
   if (!asksNames && findings?.some(({ check }) => check === 'naming')) setAsksNames(true);
-  const errors = findings?.filter(({ severity }) => severity === 'error').length ?? 0;
+  const errors = errorsIn(findings).length;
   const verdict =
     errors > 0
       ? `${counted(errors, 'thing')} to fix`

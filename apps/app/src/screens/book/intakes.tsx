@@ -2,6 +2,7 @@
 import { mdiFileUploadOutline, mdiImagePlusOutline, mdiShapeOutline } from '@mdi/js';
 import { MOST_PIECES, type Section } from '@puzzle-book/engine/book/book';
 import {
+  packsIn,
   withAdded,
   withCount,
   withLines,
@@ -11,11 +12,11 @@ import {
 } from '@puzzle-book/engine/book/sections';
 import { counted } from '@puzzle-book/engine/core/counted';
 import { messageOf, UserError } from '@puzzle-book/engine/core/errors';
-import { readLines } from '@puzzle-book/engine/words/readLines';
 import { listsOfTable, type NamedLists } from '@puzzle-book/engine/words/readLists';
 import { readTable } from '@puzzle-book/engine/words/table';
 import { useState, type ComponentType } from 'react';
 import { ThemePicker } from '../../tools/shared/ThemePicker';
+import { linesIn, useSentenceImport } from '../../tools/shared/useSentenceImport';
 import { usePhotoIntake } from '../../tools/pictures/usePhotoIntake';
 import { PhotoNotices } from '../../tools/pictures/PhotoPrompt';
 import { Button } from '../../ui/Button';
@@ -99,7 +100,7 @@ function FromLists({ session, book, section, edit }: Props) {
     add(read);
     setNotes([`Added ${counted(read.lists.length, 'list')}.`, ...read.notes]);
   }
-  const used = new Set(book.sections.flatMap(({ pieces }) => pieces.map(({ pack }) => pack)));
+  const used = packsIn(book);
   return (
     <Column>
       <Row>
@@ -136,21 +137,15 @@ function FromLists({ session, book, section, edit }: Props) {
 }
 
 function FromLines({ session, edit }: Props) {
-  const linesIn = (text: string) => readLines(text).map((line) => line.text);
-  const add = (text: string) => edit((now) => withLines(now, linesIn(text)));
-  const file = useFileImport<{ text: string }>({
-    noun: 'sentence',
-    read: (reader) => reader.readTextFile,
-    namesOf: ({ text }) => linesIn(text),
-    onAdd: ({ text }) => add(text),
-  });
+  const add = (lines: string[]) => edit((now) => withLines(now, lines));
+  const file = useSentenceImport(add);
   return (
     <Column>
       <PasteBox
         session={session}
         label="Type or paste sentences"
         hint="Each line makes a puzzle"
-        onAdd={add}
+        onAdd={(text) => add(linesIn(text))}
       />
       <Button icon={mdiFileUploadOutline} label="Import a file" onPress={file.pick} />
       {file.dialog}

@@ -1,4 +1,4 @@
-import { describe } from '@puzzle-book/engine/book/findings';
+import { describe, errorsIn } from '@puzzle-book/engine/book/findings';
 import { counted } from '@puzzle-book/engine/core/counted';
 import { PRINT_DPI } from '@puzzle-book/engine/core/units';
 import { outputFiles, RESOLUTIONS, zipped } from '@puzzle-book/engine/export/files';
@@ -74,7 +74,7 @@ function ExportBook({ session, onClose }: { session: BookSession; onClose: () =>
   const [chosen, setChosen] = useState<keyof typeof BOOK_FILES>(forPress ? 'both' : 'interior');
   if (!proof) return null;
   const { pages, cover } = proof;
-  const errors = findings.filter(({ severity }) => severity === 'error');
+  const errors = errorsIn(findings);
 
   function plan(stem: string, toPrint: boolean): Delivery[] {
     const delivery = (some: Page[], name: string, format: Delivery['format'] = 'pdf') => ({

@@ -15,12 +15,10 @@ import { Row } from '../../ui/layout';
 import { Notice, Progress } from '../../ui/Notice';
 import { Sheet } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { useTask, type RunJob } from '../../ui/useTask';
+import { useTask, type RunJob, type Work } from '../../ui/useTask';
 import type { SheetProps } from '../sheetScreen';
 import { ExportList } from './ExportList';
 import { exportProject, type Delivery } from './exportProject';
-
-type Work = (run: RunJob) => Promise<unknown>;
 
 interface Props extends SheetProps {
   /** The label of its main button. */

@@ -18,8 +18,9 @@ async function needsBackup(projects: ProjectRow[]): Promise<boolean> {
   if (Platform.OS !== 'web') return false;
   const last = (await library.lastBackup()) ?? '';
   const longAgo = new Date(Date.now() - LONG_WITHOUT_BACKUP_MS).toISOString();
+  if (last >= longAgo) return false;
   const work = [...projects, ...(await library.listNotes()).rows];
-  return last < longAgo && work.some(({ createdAt, updatedAt }) => updatedAt > last && createdAt < longAgo);
+  return work.some(({ createdAt, updatedAt }) => updatedAt > last && createdAt < longAgo);
 }
 
 async function readShelves(): Promise<Shelves> {

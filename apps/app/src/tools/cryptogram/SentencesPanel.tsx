@@ -1,18 +1,15 @@
 import { mdiClose } from '@mdi/js';
 import { messageOf, UserError } from '@puzzle-book/engine/core/errors';
 import { MOST_SENTENCES, type CryptogramPayload } from '@puzzle-book/engine/tools/cryptogram/tool';
-import { readLines } from '@puzzle-book/engine/words/readLines';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useFileImport } from '../../screens/editor/FileImport';
 import { Button, IconButton } from '../../ui/Button';
 import { Hint } from '../../ui/Card';
 import { Input } from '../../ui/Field';
 import { Column, Fault, Row } from '../../ui/layout';
 import { TOUCH } from '../../ui/theme';
+import { linesIn, useSentenceImport } from '../shared/useSentenceImport';
 import type { PanelProps } from '../toolFront';
-
-const linesIn = (text: string) => readLines(text).map((line) => line.text);
 
 export function SentencesPanel({ session, payload, problems, blocking }: PanelProps<CryptogramPayload>) {
   const { sentences } = payload;
@@ -41,12 +38,7 @@ export function SentencesPanel({ session, payload, problems, blocking }: PanelPr
     }
   }
 
-  const file = useFileImport<{ text: string }>({
-    noun: 'sentence',
-    read: (reader) => reader.readTextFile,
-    namesOf: ({ text }) => linesIn(text),
-    onAdd: ({ text }) => replace(sentences.length, linesIn(text)),
-  });
+  const file = useSentenceImport((lines) => replace(sentences.length, lines));
 
   return (
     <Column>
