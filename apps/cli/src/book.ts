@@ -47,7 +47,7 @@ function report(book: Book, pages: number, findings: Finding[]): void {
 
 async function studioFor(book: Book): Promise<Studio> {
   const photos = bookKind.photos?.(book) ?? [];
-  return photos.length > 0 ? { lens: (await painterFor(photos)).darkroom } : {};
+  return photos.length > 0 ? { lens: await painterFor(photos) } : {};
 }
 
 export async function deliverBook(

@@ -97,7 +97,7 @@ export async function makeAndDeliver<Payload extends BasePayload>(
   const payload = { ...inLanguage, ...toolSettings(tool, flags, inLanguage) };
   refuseProblems(tool, payload, source.locate);
   const photos = tool.photos?.(payload) ?? [];
-  const lens = photos.length > 0 ? (await painterFor(photos)).darkroom : undefined;
+  const lens = photos.length > 0 ? await painterFor(photos) : undefined;
   const made = await run(makePuzzle(tool, payload, lens));
   await deliver(newProject(tool, randomUUID(), new Date().toISOString(), made), flags, source.stem);
 }

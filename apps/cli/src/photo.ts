@@ -6,7 +6,7 @@ import type { PicturePayload, PictureTool } from '@puzzle-book/engine/tools/pict
 import { InvalidArgumentError, type Command } from 'commander';
 import { concerning, readInput } from './disk';
 import { numberFrom, pageCommand, withToolFlags, type PrintFlags } from './flags';
-import { loadSkia } from './painter';
+import { loadGraphics } from './painter';
 
 export interface PhotoFlags extends PrintFlags {
   crop?: Rect;
@@ -34,7 +34,7 @@ export const photoCommand = <Payload extends PicturePayload>(tool: PictureTool<P
     .option('--crop <left,top,width,height>', 'in percent of the upright photo', cropFrom);
 
 export async function readPhoto(path: string) {
-  const { bytes, extension, size } = await importPhoto(readInput(path), loadSkia);
+  const { bytes, extension, size } = await importPhoto(readInput(path), loadGraphics);
   const sourceUri = `data:image/${extension === 'jpg' ? 'jpeg' : 'png'};base64,${Buffer.from(bytes).toString('base64')}`;
   return { sourceUri, sourceSize: size };
 }

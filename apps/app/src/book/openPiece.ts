@@ -24,7 +24,7 @@ export function openPiece(owner: BookSession, place: Place): AnySession {
       base: 0,
       owner,
     },
-    owner.shop,
+    owner.fonts,
   );
   let count = 1;
   owner.endStep();

@@ -8,6 +8,7 @@ import { runJob } from '@puzzle-book/engine/core/job';
 import { remembered } from '@puzzle-book/engine/core/remembered';
 import type { Kind } from '@puzzle-book/engine/tools/tool';
 import { createStore } from 'zustand';
+import { painter } from '../platform/painter';
 import { scheduler } from '../platform/window';
 import { borrowPhotos } from '../session/photos';
 import type { Session } from '../session/session';
@@ -30,7 +31,6 @@ export interface WorkshopState {
 const JOIN_EVERY_MS = 600;
 
 function createWorkshop(session: BookSession) {
-  const { fonts, painter } = session.shop;
   const store = createStore<WorkshopState>(() => ({ settled: false, waiting: 0, paused: false }));
   const book = () => session.project().payload;
   const lanes: Partial<Record<'making' | 'proofing', { aborted: boolean }>> = {};
@@ -62,12 +62,8 @@ function createWorkshop(session: BookSession) {
       join();
       joinedAt = scheduler.now();
     }
-    const studio = {
-      lens: painter.darkroom,
-      borrow: (uris: string[]) => borrowPhotos(uris, painter.darkroom),
-    };
     try {
-      await runJob(fillBook(book(), studio, onMade), { scheduler, signal });
+      await runJob(fillBook(book(), { lens: painter, borrow: borrowPhotos }, onMade), { scheduler, signal });
     } finally {
       // A piece that failed changes nothing in the book, but does in its proof.
       stale = true;
@@ -79,7 +75,7 @@ function createWorkshop(session: BookSession) {
     stale = false;
     const proved = book();
     await session.fetchPhotos(bookKind.photos?.(proved, true) ?? []);
-    const proof = await runJob(proofOf(proved, fonts, painter.darkroom.has), { scheduler, signal });
+    const proof = await runJob(proofOf(proved, session.fonts, painter.has), { scheduler, signal });
     store.setState({ proof });
     if (lanes.making) return;
     const untilChanged = {

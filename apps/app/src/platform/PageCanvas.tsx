@@ -1,25 +1,22 @@
-import type { Painter } from '@puzzle-book/engine/export/painter';
-import type { Page } from '@puzzle-book/engine/page/model';
+import { scaledBy } from '@puzzle-book/engine/page/framing';
+import type { Page, Size } from '@puzzle-book/engine/page/model';
 import { Canvas, createPicture, Picture } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
 import { PixelRatio } from 'react-native';
+import { paint } from './painter';
 
-export interface PageCanvasProps {
+export interface PageCanvasProps extends Size {
   page: Page;
-  painter: Painter;
-  width: number;
-  height: number;
 }
 
-export function PageCanvas({ page, painter, width, height }: PageCanvasProps) {
-  const picture = useMemo(
-    () =>
-      createPicture((canvas) => painter.paint(canvas, page, width, height, PixelRatio.get()), {
-        width,
-        height,
-      }),
-    [page, painter, width, height],
-  );
+export function PageCanvas({ page, width, height }: PageCanvasProps) {
+  const picture = useMemo(() => {
+    const [size, density] = [{ width, height }, PixelRatio.get()];
+    return createPicture((canvas) => {
+      canvas.scale(1 / density, 1 / density);
+      paint(canvas, page, scaledBy(size, density));
+    }, size);
+  }, [page, width, height]);
   return (
     <Canvas style={{ width, height, pointerEvents: 'none' }}>
       <Picture picture={picture} />

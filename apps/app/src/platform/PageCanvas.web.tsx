@@ -1,21 +1,30 @@
-import { lend, RGBA_8888, UNPREMULTIPLIED } from '@puzzle-book/engine/export/skia';
-import { useEffect, useRef } from 'react';
+import { createQueue } from '@puzzle-book/engine/library/host';
+import { inWholePixels, scaledBy } from '@puzzle-book/engine/page/framing';
+import { useLayoutEffect, useRef, useState } from 'react';
 import type { PageCanvasProps } from './PageCanvas';
+import { pixelsOfPage } from './painter.web';
 
 const MOST_PIXELS_PER_POINT = 2;
 
 /** A plain canvas of pixels painted on the CPU: a tab may hold only 16 WebGL canvases, or none. */
-export function PageCanvas({ page, painter, width, height }: PageCanvasProps) {
+export function PageCanvas({ page, width, height }: PageCanvasProps) {
   const canvas = useRef<HTMLCanvasElement>(null);
-  useEffect(() => {
-    const scale = Math.min(MOST_PIXELS_PER_POINT, window.devicePixelRatio);
-    const size = { width: Math.round(width * scale), height: Math.round(height * scale) };
-    const pixels = lend(painter.imageOf(page, size.width, size.height), (image) =>
-      image.readPixels(0, 0, { ...size, colorType: RGBA_8888, alphaType: UNPREMULTIPLIED }),
+  const [inTurn] = useState(createQueue);
+  const [fault, setFault] = useState<Error>();
+  // One painting at a time, and of those that wait only the last, so that a dragged slider builds no backlog.
+  useLayoutEffect(() => {
+    let wanted = true;
+    const size = inWholePixels(
+      scaledBy({ width, height }, Math.min(MOST_PIXELS_PER_POINT, devicePixelRatio)),
     );
-    if (!canvas.current || !pixels) return;
-    const image = new ImageData(new Uint8ClampedArray(pixels.buffer as ArrayBuffer), size.width, size.height);
-    Object.assign(canvas.current, size).getContext('2d')?.putImageData(image, 0, 0);
-  }, [page, painter, width, height]);
+    inTurn(async () => {
+      if (!wanted) return;
+      const { buffer } = await pixelsOfPage(page, size);
+      const image = new ImageData(new Uint8ClampedArray(buffer as ArrayBuffer), size.width, size.height);
+      if (canvas.current) Object.assign(canvas.current, size).getContext('2d')?.putImageData(image, 0, 0);
+    }).catch((error: Error) => wanted && setFault(error));
+    return () => void (wanted = false);
+  }, [inTurn, page, width, height]);
+  if (fault) throw fault;
   return <canvas ref={canvas} style={{ width, height }} />;
 }

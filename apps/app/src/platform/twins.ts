@@ -10,8 +10,8 @@ import type * as PageCanvas from './PageCanvas';
 import type * as PageCanvasWeb from './PageCanvas.web';
 import type * as PickPhoto from './pickPhoto';
 import type * as PickPhotoWeb from './pickPhoto.web';
-import type * as Skia from './skia';
-import type * as SkiaWeb from './skia.web';
+import type * as Painting from './painter';
+import type * as PaintingWeb from './painter.web';
 import type * as SliderTrack from './SliderTrack';
 import type * as SliderTrackWeb from './SliderTrack.web';
 import type * as Uris from './uris';
@@ -27,7 +27,7 @@ export type Twins = [
   Twin<typeof Outlet, typeof OutletWeb>,
   Twin<typeof PageCanvas, typeof PageCanvasWeb>,
   Twin<typeof PickPhoto, typeof PickPhotoWeb>,
-  Twin<typeof Skia, typeof SkiaWeb>,
+  Twin<Omit<typeof Painting, 'paint'>, typeof PaintingWeb>,
   Twin<typeof SliderTrack, typeof SliderTrackWeb>,
   Twin<typeof Uris, typeof UrisWeb>,
   Twin<typeof Window, typeof WindowWeb>,

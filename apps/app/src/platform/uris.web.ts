@@ -2,9 +2,11 @@ import { host } from './host';
 import { mediaTypeOf } from './mediaTypes';
 import type { LentUri } from './uris';
 
+export const PART_NOT_LOADED = 'Part of the app could not be loaded. Reload the page.';
+
 export async function readUri(uri: string): Promise<Uint8Array> {
   const response = await fetch(uri);
-  if (!response.ok) throw new Error('Part of the app could not be loaded. Reload the page.');
+  if (!response.ok) throw new Error(PART_NOT_LOADED);
   return new Uint8Array(await response.arrayBuffer());
 }
 

@@ -6,8 +6,9 @@ import { openPiece } from '../book/openPiece';
 import { isBookSession } from '../book/workshop';
 import { library } from '../library';
 import { host } from '../platform/host';
-import { loadPrintShop } from '../printShop';
+import { startPainter } from '../platform/painter';
 import type { Routes } from '../routes';
+import { loadFonts } from './fonts';
 import { createSession, type AnySession, type Opening } from './session';
 
 /** By the key of the editor's route, so that its sheets find it. */
@@ -26,7 +27,10 @@ async function find({ id, tool: toolId, draft: draftId }: Routes['Editor']): Pro
 }
 
 async function create(route: Routes['Editor']): Promise<AnySession> {
-  if (!route.piece) return createSession(...(await Promise.all([find(route), loadPrintShop()])));
+  if (!route.piece) {
+    const [opening, fonts] = await Promise.all([find(route), loadFonts(), startPainter()]);
+    return createSession(opening, fonts);
+  }
   const owner = openSessions.get(route.piece.book);
   if (!owner || !isBookSession(owner)) throw new UserError('Its book is no longer open.');
   return openPiece(owner, route.piece);

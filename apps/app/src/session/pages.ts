@@ -4,6 +4,7 @@ import type { Page } from '@puzzle-book/engine/page/model';
 import { MISSING_PHOTO, picturesOn } from '@puzzle-book/engine/page/pictures';
 import { pagesOf } from '@puzzle-book/engine/tools/make';
 import { withoutFaultyTexts } from '@puzzle-book/engine/tools/validation';
+import { painter } from '../platform/painter';
 import type { Session } from './session';
 
 export interface Preview {
@@ -14,12 +15,11 @@ export interface Preview {
 
 const previews = new WeakMap<Project, Preview>();
 
-function layOut({ tool, shop }: Session, { payload, pageSetup }: Project): Preview {
+function layOut({ tool, fonts }: Session, { payload, pageSetup }: Project): Preview {
   try {
-    const { pages, answerPages } = pagesOf(tool, withoutFaultyTexts(tool, payload), pageSetup, shop.fonts);
+    const { pages, answerPages } = pagesOf(tool, withoutFaultyTexts(tool, payload), pageSetup, fonts);
     const lacksPhoto =
-      tool.photos &&
-      pages.flatMap(picturesOn).some(({ photo }) => !shop.painter.darkroom.has(photo.sourceUri));
+      tool.photos && pages.flatMap(picturesOn).some(({ photo }) => !painter.has(photo.sourceUri));
     return lacksPhoto ? { pages: [], refusal: MISSING_PHOTO } : { pages: [...pages, ...answerPages] };
   } catch (error) {
     if (error instanceof UserError) return { pages: [], refusal: error.message };

@@ -1,10 +1,10 @@
 import { Cancelled, UserError } from '@puzzle-book/engine/core/errors';
-import { pageToPng } from '@puzzle-book/engine/export/png';
 import { copyName, SaveConflict } from '@puzzle-book/engine/library/projects';
 import { problemsOf } from '@puzzle-book/engine/tools/validation';
 import { isBookSession, workshopOf } from '../book/workshop';
 import { library } from '../library';
 import { host } from '../platform/host';
+import { painter } from '../platform/painter';
 import type { Ask } from '../ui/Dialog';
 import { startHistory } from './history';
 import { previewOf } from './pages';
@@ -17,7 +17,7 @@ async function store(session: AnySession, base: number): Promise<void> {
   const page = isBookSession(session)
     ? workshopOf(session).store.getState().proof?.cover.front
     : previewOf(session as Session, project).pages.at(0);
-  const thumbnail = page ? pageToPng(page, THUMBNAIL_DPI, session.shop.painter) : null;
+  const thumbnail = page ? await painter.pngOf(page, THUMBNAIL_DPI) : null;
   // A draft that outlives the save, by a kill, is then the same as it, and is known to be spent.
   await session.drafts.flush();
   const { revision } = await library.saveProject(project, base, thumbnail);

@@ -3,12 +3,13 @@ import { messageOf } from '@puzzle-book/engine/core/errors';
 import type { DraftKey } from '@puzzle-book/engine/library/drafts';
 import { kindOf } from '@puzzle-book/engine/library/kinds';
 import { automaticName, photosIn, type Project } from '@puzzle-book/engine/library/project';
+import type { Fonts } from '@puzzle-book/engine/page/fonts';
 import type { PageSetup } from '@puzzle-book/engine/page/setup';
 import { withSettings } from '@puzzle-book/engine/tools/make';
 import type { BasePayload, Kind, Tool } from '@puzzle-book/engine/tools/tool';
 import { dequal } from 'dequal/lite';
 import { createStore, type StoreApi } from 'zustand';
-import type { PrintShop } from '../printShop';
+import { painter } from '../platform/painter';
 import { createDraftKeeper } from './draftKeeper';
 import { record, redo, startHistory, undo, type History } from './history';
 import { borrowPhotos } from './photos';
@@ -44,7 +45,7 @@ export interface Session<
 > {
   tool: Of;
   isInBook: boolean;
-  shop: PrintShop;
+  fonts: Fonts;
   store: Omit<StoreApi<SessionState<Payload>>, 'setState'>;
   drafts: ReturnType<typeof createDraftKeeper>;
   project(): Project<Payload>;
@@ -68,7 +69,7 @@ export interface Session<
 
 export type AnySession = Session<BasePayload, Kind>;
 
-export function createSession({ project: opened, base, draft, owner }: Opening, shop: PrintShop): AnySession {
+export function createSession({ project: opened, base, draft, owner }: Opening, fonts: Fonts): AnySession {
   const tool = kindOf(opened);
   const store = createStore<SessionState<BasePayload>>(() => ({
     history: startHistory(opened),
@@ -84,7 +85,6 @@ export function createSession({ project: opened, base, draft, owner }: Opening, 
     );
   const fetched = new Set<string>();
   const releases: (() => void)[] = [];
-  const { darkroom } = shop.painter;
   const project = () => store.getState().history.present;
 
   function update(state: Partial<SessionState<BasePayload>>) {
@@ -110,7 +110,7 @@ export function createSession({ project: opened, base, draft, owner }: Opening, 
   return {
     tool,
     isInBook: owner !== undefined,
-    shop,
+    fonts,
     store,
     drafts,
     project,
@@ -127,9 +127,9 @@ export function createSession({ project: opened, base, draft, owner }: Opening, 
     async fetchPhotos(uris) {
       const wanted = uris.filter((uri) => !fetched.has(uri));
       for (const uri of wanted) fetched.add(uri);
-      releases.push(await borrowPhotos(wanted, darkroom));
+      releases.push(await borrowPhotos(wanted));
     },
-    lacksPhoto: () => !photosIn(project()).every(darkroom.has),
+    lacksPhoto: () => !photosIn(project()).every(painter.has),
     close: () => releases.splice(0).forEach((release) => release()),
     undo: () => update({ history: undo(store.getState().history) }),
     redo: () => update({ history: redo(store.getState().history) }),

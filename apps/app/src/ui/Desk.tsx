@@ -1,4 +1,3 @@
-import type { Painter } from '@puzzle-book/engine/export/painter';
 import { fitted } from '@puzzle-book/engine/page/framing';
 import type { Page, Size } from '@puzzle-book/engine/page/model';
 import { useState, type ReactNode } from 'react';
@@ -24,18 +23,17 @@ export function Desk({ children }: { children: (room: Size) => ReactNode }) {
 
 interface PaperProps {
   page: Page;
-  painter: Painter;
   room: Size;
   /** Lies over the page. */
   children?: (size: Size) => ReactNode;
 }
 
-export function Paper({ page, painter, room, children }: PaperProps) {
+export function Paper({ page, room, children }: PaperProps) {
   const { width, height } = fitted(page, room);
   const size = { width: Math.max(1, Math.floor(width)), height: Math.max(1, Math.floor(height)) };
   return (
     <View style={[size, { backgroundColor: '#FFFFFF', boxShadow: PAGE_SHADOW }]}>
-      <PageCanvas page={page} painter={painter} {...size} />
+      <PageCanvas page={page} {...size} />
       {children?.(size)}
     </View>
   );

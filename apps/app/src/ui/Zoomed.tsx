@@ -1,4 +1,3 @@
-import type { Painter } from '@puzzle-book/engine/export/painter';
 import type { Page } from '@puzzle-book/engine/page/model';
 import type { ReactNode } from 'react';
 import { Modal, ScrollView, useWindowDimensions } from 'react-native';
@@ -11,7 +10,6 @@ import { usePalette } from './theme';
 const ZOOMED_WIDTH = { least: 640, most: 1100 };
 
 interface Props {
-  painter: Painter;
   page: Page;
   title: string;
   onClose: () => void;
@@ -19,7 +17,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export function Zoomed({ painter, page, title, onClose, children }: Props) {
+export function Zoomed({ page, title, onClose, children }: Props) {
   const width = Math.max(ZOOMED_WIDTH.least, Math.min(ZOOMED_WIDTH.most, useWindowDimensions().width - 32));
   return (
     <Modal aria-label={title} supportedOrientations={ANY_ORIENTATION} onRequestClose={onClose}>
@@ -33,7 +31,7 @@ export function Zoomed({ painter, page, title, onClose, children }: Props) {
               tabIndex={0}
               contentContainerStyle={{ flexGrow: 1, justifyContent: 'center', padding: 16 }}
             >
-              <Paper page={page} painter={painter} room={{ width, height: Infinity }} />
+              <Paper page={page} room={{ width, height: Infinity }} />
             </ScrollView>
           </ScrollView>
         </Screen>

@@ -32,7 +32,7 @@ export const photoEditCommand = photoCommand(photoTool)
     const { settings, stem } = await loadPhoto(path, flags);
     const source: PhotoPayload = { ...DEFAULTS, ...settings };
     const enhanced =
-      flags.autoEnhance && enhancement(source, (await painterFor(photoTool.photos?.(source) ?? [])).darkroom);
+      flags.autoEnhance && (await enhancement(source, await painterFor(photoTool.photos?.(source) ?? [])));
     const [x, y] = flags.textAt ?? [];
     const texts = text
       ? [{ ...NEW_TEXT, text, ...given({ x, y, size: flags.textSize, color: flags.textColor, font }) }]

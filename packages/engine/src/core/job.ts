@@ -6,6 +6,9 @@ import { Cancelled } from './errors';
  */
 export type Job<Result> = Generator<number | Promise<unknown>, Result, unknown>;
 
+/** From a host that may do the work on another thread. */
+export type Soon<Value> = Promise<Value> | Value;
+
 /** What the engine needs of its host to keep a screen alive. */
 export interface Scheduler {
   /** Milliseconds since any fixed moment. */
@@ -23,7 +26,7 @@ export interface RunOptions {
 const SLICE_MS = 25;
 
 /** `await`, for jobs: `const bytes = yield* wait(read())`. */
-export function* wait<Value>(value: Promise<Value> | Value): Job<Value> {
+export function* wait<Value>(value: Soon<Value>): Job<Value> {
   return value instanceof Promise ? ((yield value) as Value) : value;
 }
 

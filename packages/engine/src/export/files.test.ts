@@ -25,7 +25,9 @@ test('page files are numbered so that they sort, and travel as one ZIP', () => {
 });
 
 test('a user’s text stays text in an SVG', () => {
-  expect(pageToSvg(pageSaying('"><script>&'))).toContain('aria-label="&#34;&#62;&#60;script&#62;&#38;"');
+  expect(finish(pageToSvg(pageSaying('"><script>&')))).toContain(
+    'aria-label="&#34;&#62;&#60;script&#62;&#38;"',
+  );
 });
 
 test.each([

@@ -5,7 +5,6 @@ import { pixelsAt } from '../core/units';
 import type { Page } from '../page/model';
 import type { Pagination } from '../page/paginate';
 import type { Painter } from './painter';
-import { pageToPng, pageToPngInSlices } from './png';
 import { concatenated, type Sink } from '../core/sink';
 import { pageToSvg } from './svg';
 
@@ -48,11 +47,13 @@ function filesOf(pages: Page[], stem: string, output: Output): OutputFile[] {
         : FONT_BYTES,
     *write(sink) {
       yield 0;
-      if (output.format !== 'png') return yield* wait(sink(strToU8(pageToSvg(page, output.painter))));
-      const { dpi, painter } = output;
-      yield* wait(
-        sink(painter.isNative ? pageToPng(page, dpi, painter) : yield* pageToPngInSlices(page, dpi, painter)),
-      );
+      const bytes =
+        output.format === 'png'
+          ? yield* wait(output.painter.pngOf(page, output.dpi))
+          : strToU8(yield* pageToSvg(page, output.painter));
+      // A cancel during the painting takes effect here.
+      yield 1;
+      yield* wait(sink(bytes));
     },
   }));
 }

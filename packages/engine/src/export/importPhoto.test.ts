@@ -2,17 +2,17 @@ import { expect, test } from 'vitest';
 import { rasterOf } from '../lineart/testing/shapes';
 import { importPhoto } from './importPhoto';
 import { JPEG, openImage, PNG } from './skia';
-import { pngOf, skia } from './testing/skia';
+import { graphics, pngOf } from './testing/skia';
 
 const WEBP = 6;
 const SECRET = 'GPS 51.5007 N';
-const bring = (bytes) => importPhoto(bytes, async () => skia);
-const encoded = (raster, format) => Buffer.from(openImage(skia, pngOf(raster)).encodeToBytes(format, 95));
+const bring = (bytes) => importPhoto(bytes, async () => graphics);
+const encoded = (raster, format) => Buffer.from(openImage(graphics, pngOf(raster)).encodeToBytes(format, 95));
 /** Four grays in the corners, which read 0, 1, 2, 3 from the top left. */
 const CORNERS = rasterOf(64, 32, (x, y) => 80 * ((x < 0.5 ? 0 : 1) + (y < 0.25 ? 0 : 2)));
 
 function cornersOf({ bytes, size: { width, height } }) {
-  const pixels = openImage(skia, bytes).readPixels();
+  const pixels = openImage(graphics, bytes).readPixels();
   return [0.25, 0.75]
     .flatMap((y) => [0.25, 0.75].map((x) => Math.round(pixels[4 * (y * height * width + x * width)] / 80)))
     .join('');
@@ -36,7 +36,7 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8])(
   'EXIF orientation %i is applied as Skia’s own decoder does, and no EXIF is kept',
   async (orientation) => {
     const file = withExif(encoded(CORNERS, JPEG), orientation);
-    const bySkia = openImage(skia, file);
+    const bySkia = openImage(graphics, file);
     const kept = await bring(file);
     expect(kept.size).toEqual(orientation > 4 ? { width: 32, height: 64 } : { width: 64, height: 32 });
     expect(cornersOf(kept)).toBe(cornersOf({ bytes: bySkia.encodeToBytes(), size: kept.size }));
@@ -59,8 +59,25 @@ test('a thumbnail’s end does not hide a cut, and a video after the picture doe
 
 test('what is transparent becomes white', async () => {
   const kept = await bring(pngOf(rasterOf(8, 8, (x) => [0, 0, 0, x < 0.5 ? 0 : 255])));
-  const pixels = openImage(skia, kept.bytes).readPixels();
+  const pixels = openImage(graphics, kept.bytes).readPixels();
   expect([...pixels.subarray(0, 4), ...pixels.subarray(-4)]).toEqual([255, 255, 255, 255, 0, 0, 0, 255]);
+});
+
+test('on a phone, whose Skia leaves colors as they are, a Display P3 photo is converted', async () => {
+  const jpeg = encoded(
+    rasterOf(8, 8, () => [200, 70, 60, 255]),
+    JPEG,
+  );
+  // Only the red of a profile, so that CanvasKit cannot use it either.
+  const profile = Buffer.from('\xff\xe2\0\x0eXYZ \0\0\0\0\0\0\x83\xdf', 'latin1');
+  for (const [file, color] of [
+    [jpeg, [200, 70, 60]],
+    [Buffer.concat([jpeg.subarray(0, 2), profile, jpeg.subarray(2)]), [217, 56, 51]],
+  ]) {
+    const { bytes } = await importPhoto(file, () => ({ ...graphics, isNative: true }));
+    const pixels = openImage(graphics, bytes).readPixels();
+    expect(Math.max(...color.map((part, at) => Math.abs(part - pixels[at])))).toBeLessThan(4);
+  }
 });
 
 test('a large picture is scaled down to 4,200 pixels', async () => {

@@ -1,8 +1,10 @@
+import type { SkPaint } from '@shopify/react-native-skia';
 import { UserError } from '../core/errors';
+import type { Soon } from '../core/job';
 import { framedSize, inWholePixels, scaledBy, UNFRAMED, type Framing } from '../page/framing';
 import type { Size } from '../page/model';
-import { checkPhotoFile, DAMAGED_PHOTO, withExifHidden } from './photoFile';
-import { framedImage, JPEG, lend, openImage, PNG, sizeOf, type SkiaApi } from './skia';
+import { checkPhotoFile, DAMAGED_PHOTO, isDisplayP3, withExifHidden } from './photoFile';
+import { framedImage, JPEG, lend, openImage, PNG, sizeOf, type Graphics } from './skia';
 
 export interface KeptPhoto {
   bytes: Uint8Array;
@@ -26,25 +28,44 @@ const UPRIGHTING: Record<number, Partial<Framing> | undefined> = {
   8: { rotation: 270 },
 };
 
+// prettier-ignore
+const P3_TO_SRGB = [
+   1.2249, -0.2249, 0,      0, 0,
+  -0.0421,  1.0421, 0,      0, 0,
+  -0.0196, -0.0786, 1.0983, 0, 0,
+   0,       0,      0,      1, 0,
+];
+
+function fromDisplayP3({ skia }: Graphics): SkPaint {
+  const filters = skia.ColorFilter;
+  const inLinearLight = filters.MakeCompose(filters.MakeMatrix(P3_TO_SRGB), filters.MakeSRGBToLinearGamma());
+  const paint = skia.Paint();
+  paint.setColorFilter(filters.MakeCompose(filters.MakeLinearToSRGBGamma(), inLinearLight));
+  return paint;
+}
+
 /**
  * The copy of a photo that a project keeps: upright, flattened on white, scaled down, and encoded anew, so
- * that it has none of the camera's data. CanvasKit never gives memory back, so `loadSkia` should make an
+ * that it has none of the camera's data. CanvasKit never gives memory back, so `loadGraphics` should make an
  * instance for this alone.
  */
-export async function importPhoto(bytes: Uint8Array, loadSkia: () => Promise<SkiaApi>): Promise<KeptPhoto> {
+export async function importPhoto(bytes: Uint8Array, loadGraphics: () => Soon<Graphics>): Promise<KeptPhoto> {
   const { type, orientation } = checkPhotoFile(bytes);
   // Skia would turn the whole photo before it is scaled down, in twice the time and memory.
   const turn = type === 'jpg' ? UPRIGHTING[orientation] : undefined;
   const framing = { ...UNFRAMED, ...turn };
-  const skia = await loadSkia();
-  const original = openImage(skia, turn ? withExifHidden(bytes) : bytes);
+  const graphics = await loadGraphics();
+  const original = openImage(graphics, turn ? withExifHidden(bytes) : bytes);
   if (!original || original.width() === 0) throw new UserError(DAMAGED_PHOTO);
   const whole = framedSize({ ...framing, sourceSize: sizeOf(original) });
   const size = inWholePixels(
     scaledBy(whole, Math.min(1, LONGEST_KEPT_SIDE / Math.max(whole.width, whole.height))),
   );
   const extension = type === 'png' && size.width * size.height <= LARGEST_KEPT_PNG ? 'png' : 'jpg';
-  const copy = lend(original, () => framedImage(skia, original, framing, size));
+  // CanvasKit converts colors by itself. A phone's Skia does not, and an iPhone's photos are in Display P3.
+  const paint =
+    graphics.isNative && type === 'jpg' && isDisplayP3(bytes) ? fromDisplayP3(graphics) : undefined;
+  const copy = lend(original, () => framedImage(graphics, original, framing, size, paint));
   return {
     bytes: lend(copy, () => copy.encodeToBytes(extension === 'png' ? PNG : JPEG, QUALITY)),
     extension,

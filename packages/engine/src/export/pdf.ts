@@ -26,9 +26,9 @@ function embed(document: PDFDocument, face: Face): PdfFont & { reference: unknow
   };
 }
 
-function embedImage(document: PDFDocument, item: ImageItem, painter?: Painter): unknown {
+function* embedImage(document: PDFDocument, item: ImageItem, painter?: Painter): Job<unknown> {
   if (item.kind === 'picture') {
-    const jpeg = document.openImage(encodeImage(item, painter));
+    const jpeg = document.openImage(yield* encodeImage(item, painter));
     jpeg.embed(document);
     return jpeg.obj;
   }
@@ -62,15 +62,12 @@ export function* writePdf(pages: readonly Page[], sink: Sink, painter?: Painter)
     return font;
   }
 
-  function nameOf(image: ImageItem): string {
-    const name = `I${Object.keys(document.page.xobjects).length}`;
-    document.page.xobjects[name] = embedImage(document, image, painter);
-    return name;
-  }
-
   for (const [index, page] of pages.entries()) {
     document.addPage({ size: [page.width, page.height], margin: 0 });
-    document.page.write(strToU8(pdfContent(page.draw(), fontOf, nameOf)));
+    const images: ImageItem[] = [];
+    document.page.write(strToU8(pdfContent(page.draw(), fontOf, (image) => `I${images.push(image) - 1}`)));
+    for (const [at, image] of images.entries())
+      document.page.xobjects[`I${at}`] = yield* embedImage(document, image, painter);
     if (chunks.length >= CHUNKS_PER_WRITE) yield* wait(sink(concatenated(chunks.splice(0))));
     yield (index + 1) / (pages.length + 1);
   }

@@ -1,4 +1,5 @@
 // Whether a file is a photo that we can open, told without decoding it.
+import { strFromU8 } from 'fflate';
 import { imageSize } from 'image-size';
 import { UserError } from '../core/errors';
 
@@ -13,7 +14,7 @@ const NAMES: Record<string, string> = {
   hevc: 'HEIC',
   hevx: 'HEIC',
 };
-const JPEG = { marker: 0xff, scan: 0xda, end: 0xd9, exif: 0xe1, comment: 0xfe };
+const JPEG = { marker: 0xff, scan: 0xda, end: 0xd9, exif: 0xe1, profile: 0xe2, comment: 0xfe };
 const PNG_END = 0x49454e44;
 
 /** Where each segment before the picture starts, and last where the picture does. */
@@ -42,6 +43,14 @@ export function withExifHidden(jpeg: Uint8Array): Uint8Array {
   for (const at of jpegSegments(copy)) if (copy[at + 1] === JPEG.exif) copy[at + 1] = JPEG.comment;
   return copy;
 }
+
+/** By the red of its color profile, whose X is 0.515 whatever the maker has named it. */
+export const isDisplayP3 = (jpeg: Uint8Array): boolean =>
+  jpegSegments(jpeg).some(
+    (at, index, starts) =>
+      jpeg[at + 1] === JPEG.profile &&
+      strFromU8(jpeg.subarray(at, starts[index + 1]), true).includes('XYZ \0\0\0\0\0\0\x83'),
+  );
 
 /** Skia draws what there is of a cut-off file, and reports nothing. */
 function isWhole(bytes: Uint8Array, type: string): boolean {

@@ -1,5 +1,5 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import { paintImage, sizeOf, type SkiaApi } from './skia';
+import { paintImage, sizeOf, type Graphics } from './skia';
 
 const OVERLAY = 15;
 const CLAMP = 0;
@@ -20,7 +20,8 @@ const toneOf = (gain: number, lift: number, alpha: number) =>
   ];
 
 /** Overlays a picture with its own fine detail: itself, half mixed with its blurred negative. */
-export function sharpened(skia: SkiaApi, image: SkImage, enlargement: number): SkImage {
+export function sharpened(graphics: Graphics, image: SkImage, enlargement: number): SkImage {
+  const { skia } = graphics;
   const size = sizeOf(image);
   // An enlarged photo has no detail finer than its own pixels.
   const sigma = Math.max(0.7, 1.2 * enlargement, RADIUS * Math.max(size.width, size.height));
@@ -33,7 +34,7 @@ export function sharpened(skia: SkiaApi, image: SkImage, enlargement: number): S
   negative.setColorFilter(invert);
   negative.setImageFilter(blur);
   try {
-    return paintImage(skia, size, (canvas) => {
+    return paintImage(graphics, size, (canvas) => {
       canvas.drawImage(image, 0, 0);
       for (let y = 0; y < size.height; y += BAND) {
         canvas.save();

@@ -1,10 +1,11 @@
 // Paints bitmaps through Skia.
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 import { rowBytes, type Bitmap } from '../core/bitmap';
-import type { BitmapItem } from '../page/model';
-import { ALPHA_8, drawStretched, lend, PREMULTIPLIED, type SkiaApi } from './skia';
+import { scaling } from '../page/framing';
+import type { Size } from '../page/model';
+import { ALPHA_8, drawPlaced, lend, PREMULTIPLIED, type Graphics } from './skia';
 
-function imageOf(skia: SkiaApi, { width, height, bits }: Bitmap): SkImage {
+function imageOf({ skia }: Graphics, { width, height, bits }: Bitmap): SkImage {
   const stride = rowBytes(width);
   const alphas = new Uint8Array(8 * bits.length);
   for (let at = 0; at < bits.length; at++) {
@@ -18,15 +19,15 @@ function imageOf(skia: SkiaApi, { width, height, bits }: Bitmap): SkImage {
 }
 
 /** Draws at the canvas's origin. */
-export function createStencil(skia: SkiaApi) {
+export function createStencil(graphics: Graphics) {
   // A preview shows the same bitmap again and again.
   let last: { bitmap: Bitmap; image: SkImage } | undefined;
-  return (canvas: SkCanvas, { bitmap, width, height }: BitmapItem): void => {
+  return (canvas: SkCanvas, bitmap: Bitmap, { width, height }: Size): void => {
     if (last?.bitmap !== bitmap) {
-      const image = imageOf(skia, bitmap);
+      const image = imageOf(graphics, bitmap);
       last?.image.dispose();
       last = { bitmap, image };
     }
-    drawStretched(canvas, last.image, { width, height });
+    drawPlaced(canvas, last.image, scaling(width, height));
   };
 }

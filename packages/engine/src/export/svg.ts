@@ -1,4 +1,5 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
+import type { Job } from '../core/job';
 import { POINTS_PER_INCH } from '../core/units';
 import { walk, type ImageItem, type Page, type PathItem, type TextItem } from '../page/model';
 import { encodeImage, type Painter } from './painter';
@@ -13,14 +14,15 @@ function pathElement({ path, fill, stroke }: PathItem, x: number, y: number): st
   return `<path transform="${move}" d="${svgPath(path)}" fill="${fill ?? 'none'}"${pen}/>`;
 }
 
-function imageElement(item: ImageItem, x: number, y: number, painter?: Painter): string {
-  const data = `data:image/${item.kind === 'picture' ? 'jpeg' : 'png'};base64,${toBase64(encodeImage(item, painter))}`;
+function* imageElement(item: ImageItem, x: number, y: number, painter?: Painter): Job<string> {
+  const file = yield* encodeImage(item, painter);
+  const data = `data:image/${item.kind === 'picture' ? 'jpeg' : 'png'};base64,${toBase64(file)}`;
   const [left, top, width, height] = [x, y, item.width, item.height].map(svgNumber);
   return `<image x="${left}" y="${top}" width="${width}" height="${height}" preserveAspectRatio="none" xlink:href="${data}"/>`;
 }
 
 /** Text is drawn as outlines, so that the page looks the same where our fonts are not installed. */
-export function pageToSvg(page: Page, painter?: Painter): string {
+export function* pageToSvg(page: Page, painter?: Painter): Job<string> {
   const outlines = new Map<string, string>();
   const elements: string[] = [];
 
@@ -41,10 +43,15 @@ export function pageToSvg(page: Page, painter?: Painter): string {
     return `<g role="img" aria-label="${label}" fill="${color}" transform="${matrix}">${uses.join('')}</g>`;
   }
 
-  walk(page.draw(), (item, x, y) => {
+  const placed: [PathItem | TextItem | ImageItem, number, number][] = [];
+  walk(page.draw(), (...each) => placed.push(each));
+  for (const [item, x, y] of placed) {
     if (item.kind === 'text') elements.push(textElement(item, x, y));
-    else elements.push(item.kind === 'path' ? pathElement(item, x, y) : imageElement(item, x, y, painter));
-  });
+    else
+      elements.push(
+        item.kind === 'path' ? pathElement(item, x, y) : yield* imageElement(item, x, y, painter),
+      );
+  }
   const [width, height] = [page.width, page.height].map(svgNumber);
   const [inchesWide, inchesHigh] = [width, height].map((points) => svgNumber(points / POINTS_PER_INCH));
   return [

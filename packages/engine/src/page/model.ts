@@ -39,9 +39,9 @@ export interface PathItem {
 }
 
 /** Glyphs of one face on one baseline. Each glyph carries the text that it stands for. */
-export interface TextItem {
+export interface TextItem<Type = Face> {
   kind: 'text';
-  face: Face;
+  face: Type;
   size: number;
   color: Color;
   x: number;
@@ -71,28 +71,29 @@ export interface BitmapItem extends Size {
 
 export type ImageItem = PictureItem | BitmapItem;
 
-export interface GroupItem {
+export interface GroupItem<Type = Face> {
   kind: 'group';
   x: number;
   y: number;
-  items: Item[];
+  items: Item<Type>[];
   /** Marks the group that a page's picture fills. */
   plate?: Size;
 }
 
-export type Item = PathItem | TextItem | ImageItem | GroupItem;
+/** `Type` is what stands for a face. */
+export type Item<Type = Face> = PathItem | TextItem<Type> | ImageItem | GroupItem<Type>;
 
-export interface Page extends Size {
+export interface Page<Type = Face> extends Size {
   /** Builds the items anew on each call, so that a long document never holds them all. */
-  draw: () => Item[];
+  draw: () => Item<Type>[];
 }
 
 export const group = (x: number, y: number, items: Item[]): GroupItem => ({ kind: 'group', x, y, items });
 
 /** Visits each item but the groups, in painting order, with the origin that its groups give it. */
-export function walk(
-  items: readonly Item[],
-  visit: (item: Exclude<Item, GroupItem>, x: number, y: number) => void,
+export function walk<Type>(
+  items: readonly Item<Type>[],
+  visit: (item: PathItem | TextItem<Type> | ImageItem, x: number, y: number) => void,
   x = 0,
   y = 0,
 ): void {
@@ -101,3 +102,9 @@ export function walk(
     else visit(item, x, y);
   }
 }
+
+export const withFaces = <From, To>(items: readonly Item<From>[], swap: (face: From) => To): Item<To>[] =>
+  items.map((item) => {
+    if (item.kind === 'group') return { ...item, items: withFaces(item.items, swap) };
+    return item.kind === 'text' ? { ...item, face: swap(item.face) } : item;
+  });

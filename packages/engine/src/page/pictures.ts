@@ -5,7 +5,7 @@ import { group, walk, type Item, type Page, type PictureItem } from './model';
 
 export const MISSING_PHOTO = 'Source image missing — pick again';
 
-export function picturesOn(page: Page): PictureItem[] {
+export function picturesOn(page: Pick<Page<unknown>, 'draw'>): PictureItem[] {
   const pictures: PictureItem[] = [];
   walk(page.draw(), (item) => item.kind === 'picture' && pictures.push(item));
   return pictures;

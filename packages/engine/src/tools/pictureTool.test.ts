@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { finish } from '../core/job';
 import { lend } from '../export/skia';
-import { createPainter } from '../export/painter';
-import { pngOf, skia } from '../export/testing/skia';
+import { createSkiaPainter } from '../export/skiaPainter';
+import { graphics, pngOf } from '../export/testing/skia';
 import { encodeRecord } from '../library/format';
 import { decodeProject, newProject } from '../library/project';
 import { rasterOf } from '../lineart/testing/shapes';
@@ -22,24 +22,24 @@ import { enhancement } from './photo/tone';
 import { photoTool } from './photo/tool';
 import { shapeFault } from './validation';
 
-const painter = createPainter(skia);
-const { darkroom } = painter;
+const painter = createSkiaPainter(graphics);
 
 function hold(sourceUri, raster) {
-  darkroom.hold(sourceUri, pngOf(raster));
+  painter.hold(sourceUri, pngOf(raster));
   return { sourceUri, sourceSize: { width: raster.width, height: raster.height } };
 }
-darkroom.hold('coffee', readFileSync(new URL('../../../../examples/coffee.jpg', import.meta.url)));
+painter.hold('coffee', readFileSync(new URL('../../../../examples/coffee.jpg', import.meta.url)));
 const COFFEE = { sourceUri: 'coffee', sourceSize: { width: 600, height: 400 } };
 
 const make = (tool, settings) =>
-  finish(makePuzzle(tool, { ...tool.defaults, ...COFFEE, ...settings }, darkroom));
+  finish(makePuzzle(tool, { ...tool.defaults, ...COFFEE, ...settings }, painter));
 const pagesFor = (tool, payload) => pagesOf(tool, payload, DEFAULT_PAGE_SETUP, fonts).pages;
 
 /** The picture's colors, as rows of red, green and blue. */
 function look(tool, payload, side = 200) {
-  const pixels = lend(painter.imageOf(plateOf(pagesFor(tool, payload)[0]), side, side), (image) =>
-    image.readPixels(),
+  const pixels = lend(
+    painter.imageOf(plateOf(pagesFor(tool, payload)[0]), { width: side, height: side }),
+    (image) => image.readPixels(),
   );
   const at = (x, y) => [
     ...pixels.subarray(4 * (Math.floor(y * side) * side + Math.floor(x * side))).slice(0, 3),
@@ -115,7 +115,7 @@ describe('the photo editor', () => {
     [{ crop: { x: 0, y: 0, w: 0.55, h: 0.55 } }, [0.8, 0.8]],
   ])('%j brings the top left to %j', (settings, place) => expect(shown(settings)(...place)).toEqual(RUST));
 
-  test('Auto enhance spreads a dull photo’s tones without burning them out', () => {
+  test('Auto enhance spreads a dull photo’s tones without burning them out', async () => {
     const dull = make(
       photoTool,
       hold(
@@ -123,7 +123,7 @@ describe('the photo editor', () => {
         rasterOf(90, 90, (x) => 50 + 100 * x),
       ),
     );
-    const { at } = look(photoTool, { ...dull, ...enhancement(dull, darkroom) });
+    const { at } = look(photoTool, { ...dull, ...(await enhancement(dull, painter)) });
     const [dark, light] = [at(0.02, 0.5)[0], at(0.98, 0.5)[0]];
     expect(light - dark).toBeGreaterThan(140);
     expect([dark > 0, light < 255]).toEqual([true, true]);

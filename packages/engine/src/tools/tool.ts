@@ -1,5 +1,5 @@
 import type { Schema } from 'yup';
-import type { Job } from '../core/job';
+import type { Job, Soon } from '../core/job';
 import type { Printout } from '../page/block';
 import type { FramedPhoto } from '../page/framing';
 import type { Page, Size } from '../page/model';
@@ -26,7 +26,7 @@ export interface Report<Payload> {
 
 /** How a tool sees a stored photo: framed, at a size, four bytes a pixel. */
 export interface Lens {
-  pixelsOf: (photo: FramedPhoto, size: Size) => Uint8Array;
+  pixelsOf: (photo: FramedPhoto, size: Size) => Soon<Uint8Array>;
 }
 
 /**

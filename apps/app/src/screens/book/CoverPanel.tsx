@@ -41,7 +41,7 @@ export function CoverPanel({ session, book, faultOf, change }: BookPanelProps) {
 }
 
 export function CoverPreview({ session, book, proof }: BookPanelProps) {
-  const { painter, fonts } = session.shop;
+  const { fonts } = session;
   const forPress = book.printer === 'kdp';
   const page = useMemo(
     () => proof && (forPress ? withGuides(proof.cover, fonts) : proof.cover.front),
@@ -54,16 +54,14 @@ export function CoverPreview({ session, book, proof }: BookPanelProps) {
       <Desk>
         {(room) => (
           <Touch label="Zoom in on the cover" onPress={() => setZoomed(true)}>
-            <Paper page={page} painter={painter} room={room} />
+            <Paper page={page} room={room} />
           </Touch>
         )}
       </Desk>
       <Pager index={0} count={1} onTurn={() => undefined}>
         {forPress ? 'The pink trim, spine and barcode guides never print' : 'Front cover'}
       </Pager>
-      {zoomed ? (
-        <Zoomed painter={painter} page={page} title="Cover" onClose={() => setZoomed(false)} />
-      ) : null}
+      {zoomed ? <Zoomed page={page} title="Cover" onClose={() => setZoomed(false)} /> : null}
     </Column>
   );
 }

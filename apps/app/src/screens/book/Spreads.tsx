@@ -76,7 +76,7 @@ function Scroll({ session, pages, room, goal, onTurn, onOpen }: ScrollProps) {
           {[2 * spread, 2 * spread + 1].map((number) =>
             pages[number - 1] ? (
               <Touch key={number} label={`Open page ${number}`} onPress={() => onOpen(number)}>
-                <Paper page={pages[number - 1]} painter={session.shop.painter} room={leaf} />
+                <Paper page={pages[number - 1]} room={leaf} />
               </Touch>
             ) : (
               <View key={number} style={{ width: leaf.width }} />
@@ -125,12 +125,7 @@ export function Spreads({
           : 'No pages yet'}
       </Pager>
       {page ? (
-        <Zoomed
-          painter={session.shop.painter}
-          page={page}
-          title={`Page ${opened}`}
-          onClose={() => setOpened(0)}
-        >
+        <Zoomed page={page} title={`Page ${opened}`} onClose={() => setOpened(0)}>
           <Column
             gap={0}
             style={{ paddingHorizontal: 16, width: '100%', maxWidth: 640, alignSelf: 'center' }}

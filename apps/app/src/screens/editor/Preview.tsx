@@ -58,16 +58,14 @@ export function Preview({ session, project, summary, promise, Stage, showsLastPa
       <Desk>
         {(room) => (
           <Touch label={`Zoom in on ${place.toLowerCase()}`} onPress={() => setZoomed(true)}>
-            <Paper page={page} painter={session.shop.painter} room={room} />
+            <Paper page={page} room={room} />
           </Touch>
         )}
       </Desk>
       <Pager index={index} count={pages.length} onTurn={setWanted}>
         {summary ? `${place} · ${summary}` : promise}
       </Pager>
-      {zoomed ? (
-        <Zoomed painter={session.shop.painter} page={page} title={place} onClose={() => setZoomed(false)} />
-      ) : null}
+      {zoomed ? <Zoomed page={page} title={place} onClose={() => setZoomed(false)} /> : null}
     </Column>
   );
 }

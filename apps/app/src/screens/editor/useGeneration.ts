@@ -1,6 +1,7 @@
 import { finishPuzzle, sameRecipe } from '@puzzle-book/engine/tools/make';
 import type { BasePayload } from '@puzzle-book/engine/tools/tool';
 import { useState } from 'react';
+import { painter } from '../../platform/painter';
 import { scheduler } from '../../platform/window';
 import { freshSeed } from '../../session/freshSeed';
 import type { Session } from '../../session/session';
@@ -40,7 +41,7 @@ export function useGeneration(session: Session) {
       await run(
         finishPuzzle(tool, start, {
           watcher: { now: scheduler.now, onMade },
-          lens: session.shop.painter.darkroom,
+          lens: painter,
         }),
       );
     } finally {

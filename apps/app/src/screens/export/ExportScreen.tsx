@@ -8,6 +8,7 @@ import { pagesOf } from '@puzzle-book/engine/tools/make';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { isBookSession, workshopOf, type BookSession } from '../../book/workshop';
+import { painter } from '../../platform/painter';
 import { previewOf } from '../../session/pages';
 import type { Session } from '../../session/session';
 import { Choice } from '../../ui/Choice';
@@ -22,7 +23,7 @@ function ExportPages({ session, onClose }: { session: Session; onClose: () => vo
   const [chosen, setFormat] = useState<Delivery['format']>('pdf');
   const [dpi, setDpi] = useState<number>(PRINT_DPI);
   const project = session.project();
-  const { fonts, painter } = session.shop;
+  const { fonts } = session;
   const count = previewOf(session, project).pages.length;
   const packing = chosen === 'png' && count > 1 ? ', one image each, in a ZIP file' : '';
 
@@ -82,7 +83,7 @@ function ExportBook({ session, onClose }: { session: BookSession; onClose: () =>
       files: outputFiles({ pages: some, answerPages: [] }, name, {
         format,
         dpi: PRINT_DPI,
-        painter: session.shop.painter,
+        painter,
       }),
     });
     const wanted = toPrint ? (chosen === 'cover' ? chosen : 'interior') : chosen;

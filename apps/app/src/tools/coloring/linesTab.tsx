@@ -92,11 +92,7 @@ function SideBySide({ session, payload, page }: StageProps<ColoringPayload>) {
         <Row gap={GAP}>
           {sides.map(({ name, plate }, at) => (
             <Column key={at} gap={6} style={{ alignItems: 'center' }}>
-              <Paper
-                page={plate}
-                painter={session.shop.painter}
-                room={{ width: (width - GAP) / 2, height: height - CAPTION_HEIGHT }}
-              />
+              <Paper page={plate} room={{ width: (width - GAP) / 2, height: height - CAPTION_HEIGHT }} />
               <Text role="status" size="small" tone="secondary">
                 {name}
               </Text>

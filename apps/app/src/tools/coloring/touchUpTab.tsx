@@ -107,7 +107,7 @@ function TouchUpStage({ session, payload, page }: StageProps<ColoringPayload>) {
   return (
     <Desk>
       {(room) => (
-        <Paper page={plate} painter={session.shop.painter} room={room}>
+        <Paper page={plate} room={room}>
           {(size) => (
             <>
               {gesture.length > 0 ? (

@@ -4,6 +4,7 @@ import { FILTERS, RANGES, UNADJUSTED, type PhotoPayload } from '@puzzle-book/eng
 import { enhancement } from '@puzzle-book/engine/tools/photo/tone';
 import { photoOf } from '@puzzle-book/engine/tools/pictureTool';
 import { useMemo, useState } from 'react';
+import { painter } from '../../platform/painter';
 import { previewOf } from '../../session/pages';
 import { useStartFrom } from '../../session/startFrom';
 import { Button, CENTERED_ROW, Touch } from '../../ui/Button';
@@ -35,9 +36,7 @@ function AdjustPanel({ session, payload }: PanelProps<PhotoPayload>) {
         <Button
           icon={mdiAutoFix}
           label="Auto enhance"
-          onPress={() =>
-            task.start(async () => session.set(enhancement(payload, session.shop.painter.darkroom)))
-          }
+          onPress={() => task.start(async () => session.set(await enhancement(payload, painter)))}
           style={{ flex: 2 }}
         />
         <Button label="Reset" onPress={() => session.set(UNADJUSTED)} style={{ flex: 1 }} />
@@ -85,7 +84,7 @@ function AdjustStage({ session, payload, page }: StageProps<PhotoPayload>) {
   );
   return (
     <>
-      <Desk>{(room) => <Paper page={original || page} painter={session.shop.painter} room={room} />}</Desk>
+      <Desk>{(room) => <Paper page={original || page} room={room} />}</Desk>
       <Touch
         label="Hold to compare"
         onPressIn={() => setComparing(true)}

@@ -178,7 +178,7 @@ function TextStage({ session, payload: { texts }, page }: StageProps<PhotoPayloa
   return (
     <Desk>
       {(room) => (
-        <Paper page={plate} painter={session.shop.painter} room={room}>
+        <Paper page={plate} room={room}>
           {(size) => <DragSurface label="The photo with its text" size={size} onStart={takeNearest} />}
         </Paper>
       )}

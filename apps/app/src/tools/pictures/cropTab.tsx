@@ -131,11 +131,7 @@ function CropStage({ session, payload }: StageProps<PicturePayload>) {
     <Desk>
       {({ width, height }) =>
         page && (
-          <Paper
-            page={page}
-            painter={session.shop.painter}
-            room={{ width: width - CROP_REACH, height: height - CROP_REACH }}
-          >
+          <Paper page={page} room={{ width: width - CROP_REACH, height: height - CROP_REACH }}>
             {(size) => (
               <CropFrame
                 size={size}

@@ -6,13 +6,13 @@ import type { Session } from '../../session/session';
 
 /** In large print, only the grid sizes that the page holds. `all` is in rising order. */
 export function offeredSizes<Payload extends BasePayload>(
-  { tool, shop, project }: Session<Payload>,
+  { tool, fonts, project }: Session<Payload>,
   all: readonly number[],
   settingsFor: (size: number) => Partial<Payload>,
   chosen: number | null,
 ) {
   const { payload, pageSetup } = project();
-  const style = createStyle(payload, shop.fonts);
+  const style = createStyle(payload, fonts);
   const pageHolds = (size: number) => {
     const form = { ...withoutFaultyTexts(tool, payload), ...tool.blank, ...settingsFor(size) };
     return fitsPage(tool.layout(form, style), pageSetup, style);

@@ -1,4 +1,5 @@
 import { UserError } from '../../core/errors';
+import { wait } from '../../core/job';
 import { remembered } from '../../core/remembered';
 import { DETAILS } from '../../lineart/art';
 import { unpack } from '../../lineart/bitmap';
@@ -77,7 +78,7 @@ export const coloringTool: PictureTool<ColoringPayload> = {
     const size = inWholePixels(scaledBy(whole, scaleFor(whole)), LEAST_SIDE);
     yield 0;
     const art = yield* convert(
-      { ...size, rgba: lens.pixelsOf(photo, size) },
+      { ...size, rgba: yield* wait(lens.pixelsOf(photo, size)) },
       payload.detail,
       payload.threshold,
     );

@@ -27,10 +27,10 @@ const ENHANCED = { range: 0.96, mostContrast: 70, saturation: 15, sharpen: 20 };
 const CENTERING = 0.35;
 
 /** Slider values that spread a photo's tones from near black to near white. */
-export function enhancement(payload: PicturePayload, lens: Lens): Partial<Adjustments> {
+export async function enhancement(payload: PicturePayload, lens: Lens): Promise<Partial<Adjustments>> {
   const photo = photoOf(payload);
   if (!photo) return {};
-  const sample = { ...SAMPLE, rgba: lens.pixelsOf(photo, SAMPLE) };
+  const sample = { ...SAMPLE, rgba: await lens.pixelsOf(photo, SAMPLE) };
   const grays = toGray(sample, new Uint8ClampedArray(SAMPLE.width * SAMPLE.height)).sort();
   const [dark, middle, light] = [0.005, 0.5, 0.995].map(
     (share) => grays[Math.floor(share * grays.length)] / 255,
