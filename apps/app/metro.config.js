@@ -10,4 +10,9 @@ config.resolver.resolveRequest = (context, name, platform) =>
     platform,
   );
 
+// A module runs when it is first used, so that Home does not wait for the editors' code.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

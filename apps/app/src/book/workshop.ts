@@ -78,6 +78,8 @@ function createWorkshop(session: BookSession) {
     const proof = await runJob(proofOf(proved, session.fonts, painter.has), { scheduler, signal });
     store.setState({ proof });
     if (lanes.making) return;
+    // The page shows before it is checked.
+    await scheduler.rest();
     const untilChanged = {
       get aborted() {
         return stale || signal.aborted;

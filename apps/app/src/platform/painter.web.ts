@@ -1,5 +1,4 @@
 // Hands the painting to skia.worker.ts, with each font and photo that it needs.
-import { UserError } from '@puzzle-book/engine/core/errors';
 import type { KeptPhoto } from '@puzzle-book/engine/export/importPhoto';
 import { createNegatives } from '@puzzle-book/engine/export/negatives';
 import type { Painter } from '@puzzle-book/engine/export/painter';
@@ -9,15 +8,15 @@ import { picturesOn } from '@puzzle-book/engine/page/pictures';
 import { wrap } from 'comlink';
 import { onceItWorks } from '../onceItWorks';
 import type { PostedPage, StartSkia } from './skia.worker';
-import { PART_NOT_LOADED } from './uris.web';
+import { answerOf, PART_NOT_LOADED, rethrow } from './workers';
 
 async function startWorker() {
   const worker = new Worker(new URL('./skia.worker', window.location.href));
   try {
-    const skia = await Promise.race([
+    const skia = await answerOf(
+      worker,
       wrap<StartSkia>(worker)(new URL('canvaskit.wasm', document.baseURI).href),
-      new Promise<never>((_, reject) => (worker.onerror = reject)),
-    ]);
+    );
     return { skia, worker };
   } catch {
     worker.terminate();
@@ -26,11 +25,6 @@ async function startWorker() {
 }
 
 type RemoteSkia = Awaited<ReturnType<typeof startWorker>>['skia'];
-
-/** An error loses its class on the way from a worker. */
-function rethrow(error: Error): never {
-  throw error.name === 'UserError' ? new UserError(error.message) : error;
-}
 
 const started = onceItWorks(startWorker);
 

@@ -18,6 +18,8 @@ import type * as Uris from './uris';
 import type * as UrisWeb from './uris.web';
 import type * as Window from './window';
 import type * as WindowWeb from './window.web';
+import type * as WithReaders from './withReaders';
+import type * as WithReadersWeb from './withReaders.web';
 
 type Twin<Phone, Web extends Phone> = Web;
 
@@ -31,4 +33,5 @@ export type Twins = [
   Twin<typeof SliderTrack, typeof SliderTrackWeb>,
   Twin<typeof Uris, typeof UrisWeb>,
   Twin<typeof Window, typeof WindowWeb>,
+  Twin<typeof WithReaders, typeof WithReadersWeb>,
 ];

@@ -1,8 +1,7 @@
 import { host } from './host';
 import { mediaTypeOf } from './mediaTypes';
 import type { LentUri } from './uris';
-
-export const PART_NOT_LOADED = 'Part of the app could not be loaded. Reload the page.';
+import { PART_NOT_LOADED } from './workers';
 
 export async function readUri(uri: string): Promise<Uint8Array> {
   const response = await fetch(uri);

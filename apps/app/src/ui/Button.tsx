@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from './Icon';
+import { Row } from './layout';
 import { Text } from './Text';
 import { RADIUS, TOUCH, usePalette } from './theme';
 
@@ -76,3 +77,10 @@ export function IconButton({
     </Touch>
   );
 }
+
+/** A row of link buttons, whose text lines up with what is above it. */
+export const Links = ({ children }: { children: ReactNode }) => (
+  <Row wrap gap={12} style={{ marginLeft: -4, rowGap: 0 }}>
+    {children}
+  </Row>
+);

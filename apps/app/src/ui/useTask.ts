@@ -9,6 +9,9 @@ export type Task = ReturnType<typeof useTask>;
 
 export type Work = (run: RunJob) => Promise<unknown>;
 
+/** Each report of progress draws the screen anew. */
+const SHOW_EVERY_MS = 120;
+
 /** One piece of work at a time, so that a double tap does it once. Leaving the screen cancels its jobs. */
 export function useTask() {
   const running = useRef<AbortController | null>(null);
@@ -22,8 +25,14 @@ export function useTask() {
     const { signal } = (running.current = new AbortController());
     setFault(undefined);
     setDone(0);
+    let shownAt = -Infinity;
+    function onProgress(share: number) {
+      if (share === 0 || scheduler.now() - shownAt < SHOW_EVERY_MS) return;
+      shownAt = scheduler.now();
+      setDone(share);
+    }
     try {
-      await work((job) => runJob(job, { scheduler, signal, onProgress: setDone }));
+      await work((job) => runJob(job, { scheduler, signal, onProgress }));
     } catch (error) {
       if (!(error instanceof Cancelled)) setFault(messageOf(error));
     } finally {

@@ -67,6 +67,8 @@ export async function runJob<Result>(job: Job<Result>, options: RunOptions): Pro
     }
     next = signal?.aborted ? job.throw(new Cancelled()) : job.next();
   }
+  // What the caller does with the result must not add to a slice that is used up.
+  if (scheduler.now() - sliceStart >= SLICE_MS) await scheduler.rest();
   return next.value;
 }
 

@@ -71,6 +71,9 @@ export function* writePdf(pages: readonly Page[], sink: Sink, painter?: Painter)
     if (chunks.length >= CHUNKS_PER_WRITE) yield* wait(sink(concatenated(chunks.splice(0))));
     yield (index + 1) / (pages.length + 1);
   }
+  // Compressing the last page and cutting the fonts down are each a long step.
+  document.flushPages();
+  yield 1;
   document.end();
   yield* wait(ended);
   yield* wait(sink(concatenated(chunks)));

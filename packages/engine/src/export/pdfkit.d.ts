@@ -25,6 +25,7 @@ declare module 'pdfkit' {
     addPage(options: { size: [number, number]; margin: number }): this;
     on(event: 'data', listener: (chunk: Uint8Array) => void): this;
     on(event: 'end', listener: () => void): this;
+    flushPages(): void;
     end(): void;
   }
 }

@@ -62,6 +62,9 @@ export function pixelsIn(image: SkImage, top = 0, height = image.height()): Uint
   return pixels as Uint8Array;
 }
 
+export const transform = (canvas: SkCanvas, [a, b, c, d, e, f]: Matrix): void =>
+  canvas.concat([a, c, e, b, d, f, 0, 0, 1]);
+
 /**
  * `placing` leads from fractions of the image to the canvas. Not through `drawImageRect`, which ignores
  * mipmaps, and so would leave a small copy jagged.
@@ -72,7 +75,7 @@ export function drawPlaced(canvas: SkCanvas, image: SkImage, placing: Matrix, pa
   const onlyMoves = Math.abs(a + b) === 1 && Math.abs(c + d) === 1;
   const [filter, mipmap] = onlyMoves ? [NEAREST, NO_MIPMAP] : [LINEAR, NEAREST_MIPMAP];
   canvas.save();
-  canvas.concat([a, c, e, b, d, f, 0, 0, 1]);
+  transform(canvas, [a, b, c, d, e, f]);
   // The native binding takes `null` for no paint, but not `undefined`.
   canvas.drawImageOptions(image, 0, 0, filter, mipmap, paint ?? null);
   canvas.restore();

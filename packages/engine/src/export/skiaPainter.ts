@@ -4,7 +4,7 @@ import type { Face } from '../page/fonts';
 import { inWholePixels, scaledBy } from '../page/framing';
 import {
   COORDINATES_OF_VERB,
-  walk,
+  walkAsDrawn,
   type ImageItem,
   type Page,
   type Path,
@@ -16,7 +16,7 @@ import { createDarkroom } from './darkroom';
 import { createNegatives } from './negatives';
 import type { Painter } from './painter';
 import { encodePng, withResolution } from './png';
-import { JPEG, lend, paintImage, PNG, type Graphics } from './skia';
+import { JPEG, lend, paintImage, PNG, transform, type Graphics } from './skia';
 import { createStencil } from './stencil';
 
 export type FontFile = Pick<Face, 'name' | 'bytes'>;
@@ -100,13 +100,14 @@ export function createSkiaPainter(graphics: Graphics) {
   function paint(canvas: SkCanvas, page: Page<FontFile>, { width, height }: Size): void {
     const [across, down] = [width / page.width, height / page.height];
     canvas.drawColor(skia.Color('#ffffff'));
-    walk(page.draw(), (item, x, y) => {
+    walkAsDrawn(page.draw(), (item, x, y) => {
       canvas.save();
-      if (item.kind === 'text' || item.kind === 'path') {
+      if (item.kind !== 'picture' && item.kind !== 'bitmap') {
         canvas.scale(across, down);
         canvas.translate(x, y);
-        if (item.kind === 'text') paintText(canvas, item);
-        else paintPath(canvas, item);
+        if (item.kind === 'traced') transform(canvas, item.placing);
+        if (item.kind === 'path') paintPath(canvas, item);
+        else paintText(canvas, item.kind === 'text' ? item : item.text);
       } else {
         // On whole pixels, so that it is not blended a second time.
         canvas.translate(Math.round(x * across), Math.round(y * down));

@@ -17,6 +17,9 @@ const LARGEST_ENTRY = 100 * 2 ** 20;
 /** Entries are unpacked about this many bytes at a time. */
 const BATCH_BYTES = 16 * 2 ** 20;
 
+/** Each write waits for the disk. */
+const BYTES_A_WRITE = 2 ** 20;
+
 interface Listed {
   name: string;
   crc: number;
@@ -30,7 +33,7 @@ const manifestSchema = object({
     .required(),
 });
 
-const damagedBackup = (cause: string): UserError =>
+export const damagedBackup = (cause: string): UserError =>
   new UserError(`This backup is damaged (${cause}). Copy it again, or use another.`);
 
 const tooLargeBackup = (): UserError =>
@@ -40,7 +43,7 @@ const tooLargeBackup = (): UserError =>
 export function createArchive(sink: (bytes: Uint8Array) => Promise<void>) {
   const entries: Listed[] = [];
   const chunks: Uint8Array[] = [];
-  let total = 0;
+  let [total, sunk] = [0, 0];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
     chunks.push(chunk);
@@ -49,10 +52,14 @@ export function createArchive(sink: (bytes: Uint8Array) => Promise<void>) {
     total += bytes.length + 200 + 2 * name.length;
     if (total > LARGEST_BACKUP_MB * 2 ** 20 || bytes.length > LARGEST_ENTRY || entries.length > MOST_ENTRIES)
       throw tooLargeBackup();
-    const entry = name.endsWith('.json') ? new ZipDeflate(name, { level: 1 }) : new ZipPassThrough(name);
+    const entry = name.endsWith('.json')
+      ? new ZipDeflate(name, { level: 1, mem: 2 })
+      : new ZipPassThrough(name);
     zip.add(entry);
     entry.push(bytes, true);
     if (name === MANIFEST) zip.end();
+    else if (total - sunk < BYTES_A_WRITE) return;
+    sunk = total;
     await sink(concatenated(chunks.splice(0)));
   }
   return {

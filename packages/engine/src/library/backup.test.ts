@@ -97,6 +97,11 @@ test.each([
     () => edited({ 'projects/zz.json': strToU8('{"formatVersion":2}') }),
     'projects/zz.json cannot be read',
   ],
+  [
+    'with one project twice',
+    () => edited({ 'projects/zz.json': unzipSync(backup)['projects/maze.json'] }),
+    'a record twice',
+  ],
   ['of a newer release', () => edited({}, { formatVersion: 99 }), 'newer version'],
   [
     'with a newer project',

@@ -3,7 +3,7 @@ import { dequal } from 'dequal/lite';
 import { UserError } from '../core/errors';
 import { wait, type Job } from '../core/job';
 import type { Note } from '../research/note';
-import { createArchive, decoded, openArchive } from './archive';
+import { createArchive, damagedBackup, decoded, openArchive } from './archive';
 import { decodeDraft, type createDrafts, type Draft } from './drafts';
 import { encodeRecord } from './format';
 import { StorageFull, type Host } from './host';
@@ -99,6 +99,9 @@ export function* restoreBackup(
     if (name.startsWith('thumbnails/')) found.thumbnails.set(name, bytes);
     yield (0.3 * ++seen) / archive.count;
   }
+  for (const records of [found.projects, found.notes])
+    if (new Set(records.map(({ id }) => id)).size < records.length)
+      throw damagedBackup('it holds a record twice');
   if ((yield* wait(host.files.freeBytes())) < archive.bytes) throw new StorageFull();
 
   const present = new Set(yield* wait(photos.paths()));
@@ -112,15 +115,16 @@ export function* restoreBackup(
   function* merge<Value extends { id: string; updatedAt: string }>(
     shelf: Shelf<Value>,
     values: Value[],
-    put: (value: Value) => Promise<unknown>,
+    put: (value: Value, revisions: number[]) => Promise<unknown>,
     setAside: (here: Value) => Promise<unknown>,
   ): Job<void> {
     const revisions = yield* wait(shelf.revisions());
     for (const [at, value] of values.entries()) {
+      const known = revisions.get(value.id) ?? [];
       // One that cannot be read here may be newer, so it stays, and the backup's comes in beside it.
       const here = yield* wait(
         shelf
-          .load(value.id, revisions.get(value.id) ?? [])
+          .load(value.id, known)
           .catch((error: unknown) =>
             error instanceof UserError ? ('unreadable' as const) : Promise.reject(error),
           ),
@@ -133,7 +137,7 @@ export function* restoreBackup(
             : 'left';
       if (outcome === 'updated' && typeof here === 'object' && here) yield* wait(setAside(here.value));
       if (outcome !== 'left')
-        yield* wait(put(here === 'unreadable' ? { ...value, id: host.newId() } : value));
+        yield* wait(here === 'unreadable' ? put({ ...value, id: host.newId() }, []) : put(value, known));
       restored[outcome]++;
       yield 0.6 + (0.4 * at) / values.length;
     }
@@ -142,14 +146,17 @@ export function* restoreBackup(
   yield* merge(
     projects.shelf,
     found.projects,
-    (project) => projects.putAsItIs(project, found.thumbnails.get(`thumbnails/${project.id}.png`) ?? null),
+    (project, revisions) =>
+      projects.putAsItIs(project, found.thumbnails.get(`thumbnails/${project.id}.png`) ?? null, 0, revisions),
     async (here) =>
       projects.putAsItIs(
         { ...here, id: host.newId(), name: shortened(here.name, 60 - OLDER.length) + OLDER },
         await projects.thumbnailOf(here),
+        0,
+        [],
       ),
   );
-  const putNote = (note: Note) => notes.shelf.put(note.id, note);
+  const putNote = (note: Note, revisions: number[] = []) => notes.shelf.put(note.id, note, 0, revisions);
   yield* merge(notes.shelf, found.notes, putNote, (here) =>
     putNote({ ...here, id: host.newId(), keyword: shortened(here.keyword, 80 - OLDER.length) + OLDER }),
   );

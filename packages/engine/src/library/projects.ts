@@ -36,19 +36,24 @@ export function createProjects(host: Host) {
     return stored;
   }
 
-  const put = async (value: Project, after = 0): Promise<Stored<Project>> => ({
+  const put = async (value: Project, after = 0, revisions?: number[]): Promise<Stored<Project>> => ({
     value,
-    revision: await shelf.put(value.id, value, after),
+    revision: await shelf.put(value.id, value, after, revisions),
   });
   const thumbnailOf = async ({ id, thumbnailUri }: Project) =>
     thumbnailUri?.startsWith(`${THUMBNAILS}/${id}/`) ? files.read(thumbnailUri) : null;
 
-  async function putWithThumbnail(project: Project, thumbnail: Uint8Array | null, after = 0) {
+  async function putWithThumbnail(
+    project: Project,
+    thumbnail: Uint8Array | null,
+    after = 0,
+    revisions?: number[],
+  ) {
     const folder = `${THUMBNAILS}/${project.id}`;
     const older = await files.list(folder);
     const thumbnailUri = thumbnail && `${folder}/${newId()}.png`;
     if (thumbnail && thumbnailUri) await files.append(thumbnailUri, thumbnail);
-    const stored = await put({ ...project, thumbnailUri }, after);
+    const stored = await put({ ...project, thumbnailUri }, after, revisions);
     for (const name of older) await bestEffort(files.remove(`${folder}/${name}`));
     return stored;
   }

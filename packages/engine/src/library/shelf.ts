@@ -29,8 +29,8 @@ export interface Shelf<Value> {
   revisions: () => Promise<Map<string, number[]>>;
   /** The newest revision that can be read, or `null` for no such record. Throws if none can be read. */
   load: (id: string, revisions?: number[]) => Promise<Stored<Value> | null>;
-  /** Returns the new revision, which is above `after` and any that exists. */
-  put: (id: string, value: Value, after?: number) => Promise<number>;
+  /** Returns the new revision, which is above `after` and any that exists. Given the `revisions`, it need not list the folder. */
+  put: (id: string, value: Value, after?: number, revisions?: number[]) => Promise<number>;
   remove: (id: string) => Promise<void>;
 }
 
@@ -80,11 +80,11 @@ export function createShelf<Value extends object>(
       if (damage) throw damage;
       return null;
     },
-    async put(id, value, after = 0) {
+    async put(id, value, after = 0, known) {
       const bytes = encodeRecord(value);
       // What could not be read back must never replace what can.
       decode(bytes);
-      const older = await revisionsOf(id);
+      const older = known ?? (await revisionsOf(id));
       const revision = Math.max(after, ...older) + 1;
       await writeWhole(host, pathOf(id, revision), bytes);
       await bestEffort(removeAll(id, older));

@@ -44,9 +44,12 @@ const SMALLEST_MARK = 9;
 const SMOOTH_FAINT = 6;
 const SMOOTH_CLEAR = 2.4;
 
-function addDetailLines(ink: Mask, evidence: Evidence, strictness: number): void {
+function* addDetailLines(ink: Mask, evidence: Evidence, strictness: number): Job<void> {
   const { width, lines } = evidence;
-  const detail = pruneSpurs(thin(maskAbove(lines, LINE_FROM * strictness, evidence), width), width, 5);
+  const detail = thin(maskAbove(lines, LINE_FROM * strictness, evidence), width);
+  yield 0.3;
+  pruneSpurs(detail, width, 5);
+  yield 0.6;
   const distances = distancesFrom(ink, 1, evidence);
   paint(
     detail,
@@ -67,7 +70,7 @@ export function* cleanArt(raster: Raster, detail: Detail, threshold: number): Jo
   const heights = heightsOf(evidence);
   const ink = thin(yield* step(regionBorders(evidence, heights, BORDER_COST * strictness), 2, 4), width);
   yield 0.75;
-  addDetailLines(ink, evidence, strictness);
+  yield* step(addDetailLines(ink, evidence, strictness), 15, 20);
   yield 0.8;
   bridgeGaps(ink, raster, BRIDGE);
   for (const done of [0.83, 0.86]) {
@@ -87,5 +90,5 @@ export function* cleanArt(raster: Raster, detail: Detail, threshold: number): Jo
   // A faint edge wanders, so it is trusted less.
   const sigmaOf = (pixels: number[]) =>
     Math.max(SMOOTH_CLEAR, SMOOTH_FAINT / (0.4 + meanOver(heights, pixels)));
-  return vectorArt(raster, strokesOf(ink, width, sigmaOf), outlinesOf(solid, width));
+  return vectorArt(raster, yield* step(strokesOf(ink, width, sigmaOf), 19, 20), outlinesOf(solid, width));
 }

@@ -81,6 +81,7 @@ function* darknessOf(gray: Plane, { width, height }: Extent): Job<Plane> {
     paper =
       pass % 2 === 0 ? extremeRows(paper, width, height, sign) : extremeRows(paper, height, width, sign);
   }
+  yield 1;
   const white = Math.max(1, percentile(gray, 0.98));
   return paper.map((light, at) => 1 - gray[at] / (light > DEEPEST_SHADOW * white ? light : white));
 }
@@ -110,6 +111,7 @@ function* partSolids(lines: Mask, ink: Mask, extent: Extent): Job<Mask> {
     pixelsOf(solid).filter((pixel) => !ink[pixel]),
     0,
   );
+  yield 0.8;
   for (const mark of piecesOf(ink, extent.width)) {
     const span = spanOf(mark, extent.width);
     if (span <= 3 * depth && mark.length > DOT_SHARE * span * span) paint(solid, mark, 1);
@@ -123,7 +125,9 @@ export function* drawingArt(raster: Raster, detail: Detail, threshold: number): 
   const { width, height } = raster;
   const { blurs, speck, spur, cell, smoothing } = BY_DETAIL[detail];
   const level = Math.max(FAINTEST, threshold / 255);
-  const gray = blurred(toGray(raster, new Float32Array(width * height)), raster, ...blurs);
+  const sharp = toGray(raster, new Float32Array(width * height));
+  yield 0.1;
+  const gray = blurred(sharp, raster, ...blurs);
   const darkness = yield* step(darknessOf(gray, raster), 1, 3);
   yield 0.68;
   const ink = inkOf(darkness, raster, level);
@@ -142,7 +146,9 @@ export function* drawingArt(raster: Raster, detail: Detail, threshold: number): 
   yield 0.75;
   const lines = thin(ink.slice(), width);
   yield 0.78;
-  pruneSpurs(openCrampedCells(lines, raster, cell, darkness), width, spur);
+  openCrampedCells(lines, raster, cell, darkness);
+  yield 0.785;
+  pruneSpurs(lines, width, spur);
   yield 0.79;
   bridgeGaps(lines, raster, BRIDGE);
   yield 0.8;
@@ -150,7 +156,11 @@ export function* drawingArt(raster: Raster, detail: Detail, threshold: number): 
   yield 0.9;
   return vectorArt(
     raster,
-    strokesOf(lines, width, () => smoothing),
+    yield* step(
+      strokesOf(lines, width, () => smoothing),
+      9,
+      10,
+    ),
     outlinesOf(solid, width),
   );
 }

@@ -1,4 +1,5 @@
 // From a net of pixels to the long, smooth strokes of a pen.
+import type { Job } from '../core/job';
 import type { Mask } from './plane';
 import { isClosed, swept, type Polyline } from './polyline';
 import { branchesOf } from './skeleton';
@@ -72,17 +73,22 @@ function splitAtCorners(path: number[], width: number): number[][] {
 }
 
 /** `sigmaOf` says how much to smooth the stroke through some pixels. Strokes that met still meet. */
-export function strokesOf(mask: Mask, width: number, sigmaOf: (pixels: number[]) => number): Polyline[] {
+export function* strokesOf(
+  mask: Mask,
+  width: number,
+  sigmaOf: (pixels: number[]) => number,
+): Job<Polyline[]> {
   const branches = branchesOf(mask, width).map(({ pixels }) => pixels);
+  yield 0.1;
   const paths = joinBranches(branches, width).flatMap((path) =>
     sigmaOf(path) < CORNERS_UNDER ? splitAtCorners(path, width) : [path],
   );
-  const lines = paths.map((path) =>
-    swept(
-      path.flatMap((pixel) => [(pixel % width) + 0.5, Math.floor(pixel / width) + 0.5]),
-      sigmaOf(path),
-    ),
-  );
+  const lines: Polyline[] = [];
+  for (const path of paths) {
+    yield 0.2 + (0.7 * lines.length) / paths.length;
+    const points = path.flatMap((pixel) => [(pixel % width) + 0.5, Math.floor(pixel / width) + 0.5]);
+    lines.push(swept(points, sigmaOf(path)));
+  }
   const carriers = new Map<number, { line: Polyline; at: number }>();
   const isEnd = new Set(paths.flatMap((path) => [path[0], path[path.length - 1]]));
   paths.forEach((path, index) =>
@@ -106,5 +112,6 @@ export function strokesOf(mask: Mask, width: number, sigmaOf: (pixels: number[])
       }
     }
   }
+  yield 1;
   return lines;
 }

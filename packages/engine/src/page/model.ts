@@ -1,7 +1,8 @@
 // A page is data: paths, text runs and pictures, already measured and placed, in points from the top left.
 import type { Bitmap } from '../core/bitmap';
 import type { Face, Glyph } from './fonts';
-import type { FramedPhoto } from './framing';
+import type { FramedPhoto, Matrix } from './framing';
+import { outlinesOf } from './glyphOutlines';
 
 /** `#rrggbb`. There is no transparency, which printers refuse. */
 export type Color = string;
@@ -53,6 +54,13 @@ export interface TextItem<Type = Face> {
   minor?: boolean;
 }
 
+/** Text that is turned or scaled. It prints as outlines, since it is art and may be smaller than type may be. */
+export interface TracedText<Type = Face> {
+  kind: 'traced';
+  text: TextItem<Type>;
+  placing: Matrix;
+}
+
 /** A stored photo, from the origin of its group. */
 export interface PictureItem extends Size {
   kind: 'picture';
@@ -81,7 +89,7 @@ export interface GroupItem<Type = Face> {
 }
 
 /** `Type` is what stands for a face. */
-export type Item<Type = Face> = PathItem | TextItem<Type> | ImageItem | GroupItem<Type>;
+export type Item<Type = Face> = PathItem | TextItem<Type> | TracedText<Type> | ImageItem | GroupItem<Type>;
 
 export interface Page<Type = Face> extends Size {
   /** Builds the items anew on each call, so that a long document never holds them all. */
@@ -91,20 +99,27 @@ export interface Page<Type = Face> extends Size {
 export const group = (x: number, y: number, items: Item[]): GroupItem => ({ kind: 'group', x, y, items });
 
 /** Visits each item but the groups, in painting order, with the origin that its groups give it. */
-export function walk<Type>(
+export function walkAsDrawn<Type>(
   items: readonly Item<Type>[],
-  visit: (item: PathItem | TextItem<Type> | ImageItem, x: number, y: number) => void,
+  visit: (item: PathItem | TextItem<Type> | TracedText<Type> | ImageItem, x: number, y: number) => void,
   x = 0,
   y = 0,
 ): void {
   for (const item of items) {
-    if (item.kind === 'group') walk(item.items, visit, x + item.x, y + item.y);
+    if (item.kind === 'group') walkAsDrawn(item.items, visit, x + item.x, y + item.y);
     else visit(item, x, y);
   }
 }
 
+/** The same, with traced text as its outlines. */
+export const walk = (
+  items: readonly Item[],
+  visit: (item: PathItem | TextItem | ImageItem, x: number, y: number) => void,
+): void => walkAsDrawn(items, (item, x, y) => visit(item.kind === 'traced' ? outlinesOf(item) : item, x, y));
+
 export const withFaces = <From, To>(items: readonly Item<From>[], swap: (face: From) => To): Item<To>[] =>
   items.map((item) => {
     if (item.kind === 'group') return { ...item, items: withFaces(item.items, swap) };
+    if (item.kind === 'traced') return { ...item, text: { ...item.text, face: swap(item.text.face) } };
     return item.kind === 'text' ? { ...item, face: swap(item.face) } : item;
   });

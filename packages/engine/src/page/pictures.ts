@@ -1,13 +1,13 @@
 // Finding the pictures on a page.
 import { POINTS_PER_INCH } from '../core/units';
 import { framedSize } from './framing';
-import { group, walk, type Item, type Page, type PictureItem } from './model';
+import { group, walkAsDrawn, type Item, type Page, type PictureItem } from './model';
 
 export const MISSING_PHOTO = 'Source image missing — pick again';
 
 export function picturesOn(page: Pick<Page<unknown>, 'draw'>): PictureItem[] {
   const pictures: PictureItem[] = [];
-  walk(page.draw(), (item) => item.kind === 'picture' && pictures.push(item));
+  walkAsDrawn(page.draw(), (item) => item.kind === 'picture' && pictures.push(item));
   return pictures;
 }
 

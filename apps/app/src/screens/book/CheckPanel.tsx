@@ -13,6 +13,7 @@ import { Column, Row, useCardStyle } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { usePalette } from '../../ui/theme';
+import { useShowMore } from '../../ui/useShowMore';
 import type { BookPanelProps } from './panel';
 
 const FINDINGS_AT_ONCE = 12;
@@ -54,7 +55,7 @@ export function CheckPanel({
   const { session, book, proof, faultOf, showPage, editPiece } = props;
   const { success } = usePalette();
   const card = useCardStyle();
-  const [limit, setLimit] = useState(FINDINGS_AT_ONCE);
+  const [limit, showMore] = useShowMore(findings?.length ?? 0, FINDINGS_AT_ONCE);
   // Once shown, the fields stay, or they would vanish at the first letter typed.
   const [asksNames, setAsksNames] = useState(false);
   if (!asksNames && findings?.some(({ check }) => check === 'naming')) setAsksNames(true);
@@ -86,9 +87,7 @@ export function CheckPanel({
           </Notice>
         );
       })}
-      {findings && findings.length > limit ? (
-        <Button label={`Show all ${findings.length}`} onPress={() => setLimit(Infinity)} />
-      ) : null}
+      {showMore}
       {asksNames ? (
         <OptionFields
           options={NAMING.filter(({ key }) => key !== 'subtitle').map((each) => ({

@@ -3,13 +3,13 @@ import type { Section } from '@puzzle-book/engine/book/book';
 import { intakeOf, withSection, withSectionSettings } from '@puzzle-book/engine/book/sections';
 import { toolOf } from '@puzzle-book/engine/tools/registry';
 import { loadPacks } from '@puzzle-book/engine/words/packs/pack';
-import { useState } from 'react';
 import { OptionFields } from '../../tools/shared/OptionFields';
 import { Button } from '../../ui/Button';
 import { Heading } from '../../ui/Card';
 import { Field } from '../../ui/Field';
 import { Column } from '../../ui/layout';
 import { useLoaded } from '../../ui/useLoaded';
+import { useShowMore } from '../../ui/useShowMore';
 import { INTAKES } from './intakes';
 import type { BookPanelProps } from './panel';
 import { PieceRow } from './PieceRow';
@@ -21,7 +21,7 @@ export function SectionPanel({ index, ...props }: BookPanelProps & { index: numb
   const section = book.sections[index];
   const tool = toolOf(section);
   const { value: packs } = useLoaded(loadPacks);
-  const [limit, setLimit] = useState(ROWS_AT_ONCE);
+  const [limit, showMore] = useShowMore(section.pieces.length, ROWS_AT_ONCE);
   const Intake = INTAKES[intakeOf(tool)];
   const edit = (work: (now: Section) => Section, field?: string) =>
     change(
@@ -74,9 +74,7 @@ export function SectionPanel({ index, ...props }: BookPanelProps & { index: numb
           ))}
         </Column>
       ) : null}
-      {section.pieces.length > limit ? (
-        <Button label="Show more" onPress={() => setLimit(limit + 2 * ROWS_AT_ONCE)} />
-      ) : null}
+      {showMore}
     </>
   );
 }

@@ -90,7 +90,7 @@ function FromLists({ session, book, section, edit }: Props) {
   const add = ({ lists }: NamedLists) => edit((now) => withLists(now, lists));
   const file = useFileImport<NamedLists>({
     noun: 'list',
-    read: (reader) => reader.readListsFile,
+    read: (readers) => readers.lists,
     namesOf: ({ lists }) => lists.map(({ title, entries }) => `${title} (${entries.length})`),
     onAdd: add,
   });

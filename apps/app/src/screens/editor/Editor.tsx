@@ -57,7 +57,7 @@ export function Editor(props: EditorProps) {
     isWordTool(tool)
       ? {
           noun: 'word',
-          read: (reader) => reader.readListFile,
+          read: (readers) => readers.list,
           namesOf: ({ entries }) => entries.map(({ word }) => word),
           onAdd: (list) => addList(session, list),
         }

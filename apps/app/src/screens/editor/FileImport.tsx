@@ -5,7 +5,9 @@ import type * as Reader from '@puzzle-book/engine/words/readListFile';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { pickFiles, type Picked } from '../../platform/pickFile';
-import { scheduler, useDroppedFiles } from '../../platform/window';
+import type { Readers } from '../../platform/readers';
+import { useDroppedFiles } from '../../platform/window';
+import { withReaders } from '../../platform/withReaders';
 import { Button } from '../../ui/Button';
 import { Hint } from '../../ui/Card';
 import { Choice } from '../../ui/Choice';
@@ -21,10 +23,7 @@ type Decoded<Content> = Reader.Decoded<Content> & { notes?: string[] };
 interface Import<Content> {
   /** What the file is a list of. */
   noun: string;
-  /** Picks the function to read with, from a module that loads on first use. */
-  read: (
-    reader: typeof Reader,
-  ) => (bytes: Uint8Array, options: Reader.FileOptions) => Promise<Decoded<Content>> | Decoded<Content>;
+  read: (readers: Readers) => (bytes: Uint8Array, options: Reader.FileOptions) => Promise<Decoded<Content>>;
   namesOf: (content: Content) => string[];
   onAdd: (content: Content) => Promise<void> | void;
 }
@@ -36,11 +35,10 @@ export function useFileImport<Content>(how: Import<Content> | null) {
   const [choosingEncoding, setChoosingEncoding] = useState(false);
 
   async function read(file: Picked, encoding?: string) {
-    // The encoding detector is over a megabyte, and on a phone takes seconds to unpack: say so first.
-    await scheduler.rest();
-    const reader = await import('@puzzle-book/engine/words/readListFile');
-    if (how)
-      setReading({ file, content: await how.read(reader)(await file.read(), { name: file.name, encoding }) });
+    if (!how) return;
+    const bytes = await file.read();
+    const content = await withReaders((readers) => how.read(readers)(bytes, { name: file.name, encoding }));
+    setReading({ file, content });
   }
 
   function close() {

@@ -3,14 +3,15 @@ import { counted } from '@puzzle-book/engine/core/counted';
 import { UserError } from '@puzzle-book/engine/core/errors';
 import { fileStem } from '@puzzle-book/engine/export/fileName';
 import { MOST_COMPETITORS, type Competitor, type Note } from '@puzzle-book/engine/research/note';
-import { competitorsIn, csvOf, rowsOfText, type Rows } from '@puzzle-book/engine/research/spreadsheet';
+import { csvOf, type Rows } from '@puzzle-book/engine/research/spreadsheet';
 import { dequal } from 'dequal/lite';
 import { useState } from 'react';
 import { library } from '../../library';
 import { sendOut } from '../../sendOut';
-import { Button } from '../../ui/Button';
+import { Button, Links } from '../../ui/Button';
 import { Card, Heading, Hint } from '../../ui/Card';
 import { Column, Fault, Row } from '../../ui/layout';
+import { useShowMore } from '../../ui/useShowMore';
 import { useTask } from '../../ui/useTask';
 import { useFileImport } from '../editor/FileImport';
 import { CompetitorDialog } from './CompetitorDialog';
@@ -35,7 +36,7 @@ interface Props {
 
 export function Competitors({ note: { keyword, competitors }, change }: Props) {
   const [open, setOpen] = useState<Competitor | 'new' | 'paste'>();
-  const [limit, setLimit] = useState(ROWS_AT_ONCE);
+  const [limit, showMore] = useShowMore(competitors.length, ROWS_AT_ONCE);
   const [outcome, setOutcome] = useState('');
   const task = useTask();
   const close = () => setOpen(undefined);
@@ -54,10 +55,7 @@ export function Competitors({ note: { keyword, competitors }, change }: Props) {
 
   const file = useFileImport<Rows>({
     noun: 'competitor',
-    read: (reader) => async (bytes, options) => {
-      const { rows, encoding } = await reader.readRowsFile(bytes, options, rowsOfText);
-      return { ...competitorsIn(rows), encoding };
-    },
+    read: (readers) => readers.competitors,
     namesOf: (rows) => rows.competitors.map(({ title }) => title),
     onAdd: (rows) => add(rows.competitors),
   });
@@ -68,13 +66,13 @@ export function Competitors({ note: { keyword, competitors }, change }: Props) {
     <Column>
       <Heading>{competitors.length > 0 ? counted(competitors.length, 'competitor') : 'Competitors'}</Heading>
       <Button kind="main" icon={mdiPlus} label="Add competitor" onPress={() => setOpen('new')} />
-      <Row wrap gap={16} style={{ marginLeft: -4, rowGap: 0 }}>
+      <Links>
         <Button kind="link" label="Paste rows" onPress={() => setOpen('paste')} />
         <Button kind="link" label="Import CSV" onPress={file.pick} />
         {competitors.length > 0 ? (
           <Button kind="link" label="Export CSV" onPress={() => task.start(exportCsv)} />
         ) : null}
-      </Row>
+      </Links>
       {outcome ? <Hint>{outcome}</Hint> : null}
       <Fault>{task.fault}</Fault>
       {competitors.slice(0, limit).map((each, at) => (
@@ -86,9 +84,7 @@ export function Competitors({ note: { keyword, competitors }, change }: Props) {
           onPress={() => setOpen(each)}
         />
       ))}
-      {competitors.length > limit ? (
-        <Button label="Show more" onPress={() => setLimit(limit + 5 * ROWS_AT_ONCE)} />
-      ) : null}
+      {showMore}
       {open === 'paste' ? (
         <PasteRows onAdd={add} onClose={close} />
       ) : open === 'new' ? (

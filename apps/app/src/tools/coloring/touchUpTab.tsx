@@ -6,11 +6,10 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { create } from 'zustand';
-import { Button } from '../../ui/Button';
+import { Button, Links } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
 import { Desk, Paper } from '../../ui/Desk';
 import { DragSurface } from '../../ui/DragSurface';
-import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Slider } from '../../ui/Slider';
 import { usePalette } from '../../ui/theme';
@@ -56,14 +55,14 @@ function TouchUpPanel({ session, payload: { art, touches, loop } }: PanelProps<C
           onRelease={session.endStep}
         />
       ) : null}
-      <Row wrap gap={16} style={{ marginLeft: -4, rowGap: 0 }}>
+      <Links>
         {touches.length > 0 ? (
           <Button kind="link" label="Remove my touches" onPress={() => session.set({ touches: [] })} />
         ) : null}
         {loop ? (
           <Button kind="link" label="Remove the loop" onPress={() => session.set({ loop: null })} />
         ) : null}
-      </Row>
+      </Links>
     </>
   );
 }

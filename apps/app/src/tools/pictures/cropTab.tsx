@@ -15,7 +15,7 @@ import type { PicturePayload } from '@puzzle-book/engine/tools/pictureTool';
 import { useEffect, useMemo } from 'react';
 import { create } from 'zustand';
 import type { Session } from '../../session/session';
-import { Button } from '../../ui/Button';
+import { Button, Links } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
 import { Desk, Paper } from '../../ui/Desk';
 import { Row } from '../../ui/layout';
@@ -102,7 +102,7 @@ function CropPanel({ session, payload, onImport }: PanelProps<PicturePayload>) {
           onRelease={session.endStep}
         />
       ))}
-      <Row wrap gap={16} style={{ marginLeft: -4, rowGap: 0 }}>
+      <Links>
         <Button kind="link" label="Choose another photo" onPress={onImport} />
         {payload.crop ? (
           <Button
@@ -114,7 +114,7 @@ function CropPanel({ session, payload, onImport }: PanelProps<PicturePayload>) {
             }}
           />
         ) : null}
-      </Row>
+      </Links>
     </>
   );
 }

@@ -4,8 +4,8 @@ import { carriedOver, isWordTool, type WordTool } from '@puzzle-book/engine/tool
 import { useState } from 'react';
 import type { Session } from '../../session/session';
 import { useStartFrom } from '../../session/startFrom';
-import { Button } from '../../ui/Button';
-import { Fault, Row } from '../../ui/layout';
+import { Button, Links } from '../../ui/Button';
+import { Fault } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useTask } from '../../ui/useTask';
 import { faultOf } from '../toolFront';
@@ -45,7 +45,7 @@ export function ListFooter({ session, problems, field, help, onImport }: Props) 
               .filter(Boolean)
               .join(' · ')}
       </Text>
-      <Row wrap gap={16} style={{ marginLeft: -4, rowGap: 0 }}>
+      <Links>
         {length === 0 ? (
           <Button kind="link" label="Try an example" onPress={() => session.set(session.tool.example)} />
         ) : null}
@@ -60,7 +60,7 @@ export function ListFooter({ session, problems, field, help, onImport }: Props) 
             onPress={() => task.start(() => carryTo(to))}
           />
         ))}
-      </Row>
+      </Links>
       <Fault>{task.fault}</Fault>
       {picking ? (
         <ThemePicker

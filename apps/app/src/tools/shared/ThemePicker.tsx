@@ -21,6 +21,7 @@ import { Stepper } from '../../ui/Stepper';
 import { Text } from '../../ui/Text';
 import { usePalette } from '../../ui/theme';
 import { useLoaded } from '../../ui/useLoaded';
+import { useShowMore } from '../../ui/useShowMore';
 
 const SHOWN_AT_ONCE = 30;
 
@@ -36,11 +37,11 @@ export function ThemePicker({ several, onPick, onClose }: Props) {
   const { ink } = usePalette();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState('all');
-  const [limit, setLimit] = useState(SHOWN_AT_ONCE);
   const [chosen, setChosen] = useState<Pack[]>([]);
   const found = searchPacks(packs, query).filter((pack) =>
     ['all', pack.category, pack.audience].includes(filter),
   );
+  const [limit, showMore] = useShowMore(found.length, SHOWN_AT_ONCE);
   const finish = (picked: Pack[]) => {
     onClose();
     onPick(picked);
@@ -133,9 +134,7 @@ export function ThemePicker({ several, onPick, onClose }: Props) {
           );
         })}
       </Column>
-      {found.length > limit ? (
-        <Button label={`Show all ${found.length}`} onPress={() => setLimit(Infinity)} />
-      ) : null}
+      {showMore}
     </Dialog>
   );
 }

@@ -6,7 +6,7 @@ export const linesIn = (text: string): string[] => readLines(text).map((line) =>
 export const useSentenceImport = (onAdd: (lines: string[]) => void) =>
   useFileImport<{ text: string }>({
     noun: 'sentence',
-    read: (reader) => reader.readTextFile,
+    read: (readers) => readers.text,
     namesOf: ({ text }) => linesIn(text),
     onAdd: ({ text }) => onAdd(linesIn(text)),
   });

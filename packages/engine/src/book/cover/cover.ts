@@ -134,7 +134,8 @@ function spineLettering(book: Book, pages: number, { spine }: Wrap, { palette, b
       drawText(text, { ...type, size }, 0, (-size * (top + bottom)) / 2, 'center'),
       placing,
     );
-    const [{ left, right, top: from, bottom: to }] = marksOf([filled(joined(items.map(({ path }) => path)))]);
+    const paths = marksOf(items).flatMap(({ item }) => (item.kind === 'path' ? item.path : []));
+    const [{ left, right, top: from, bottom: to }] = marksOf([filled(joined(paths))]);
     return { items, box: { left, right, top: from, bottom: to, size } };
   }
   return null;

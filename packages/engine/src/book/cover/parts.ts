@@ -4,7 +4,7 @@ import { largestCrop } from '../../page/crop';
 import type { Face } from '../../page/fonts';
 import { inTurn, scaling, UNFRAMED, WHOLE } from '../../page/framing';
 import type { Box } from '../../page/marks';
-import { BLACK, group, WHITE, type Color, type Item, type Path, type PathItem } from '../../page/model';
+import { BLACK, group, WHITE, type Color, type Item, type Path } from '../../page/model';
 import { fittedText } from '../../page/prose';
 import { filled, polygon, rectangle } from '../../page/shapes';
 import { measure, type Align } from '../../page/text';
@@ -125,11 +125,15 @@ export function card(
   return [
     ...paper(side / 60, blend(palette.ground, BLACK, 0.35)),
     ...paper(0, WHITE),
-    ...art.filter(({ highlight }) => highlight).map(({ path }) => filled(path, wash)),
-    ...art.map((item): PathItem => ({
-      ...item,
-      fill: item.fill && inked(item.fill),
-      stroke: item.stroke && { ...item.stroke, color: inked(item.stroke.color) },
-    })),
+    ...art.flatMap((item) => (item.kind === 'path' && item.highlight ? filled(item.path, wash) : [])),
+    ...art.map((item) =>
+      item.kind === 'traced'
+        ? { ...item, text: { ...item.text, color: inked(item.text.color) } }
+        : {
+            ...item,
+            fill: item.fill && inked(item.fill),
+            stroke: item.stroke && { ...item.stroke, color: inked(item.stroke.color) },
+          },
+    ),
   ];
 }

@@ -1,0 +1,4 @@
+import { expose } from 'comlink';
+import { READERS } from './readers';
+
+expose(READERS);
