@@ -2,7 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { readdirSync, statSync } from 'node:fs';
 import { dirname, isAbsolute, join, parse } from 'node:path';
 import { bookKind } from '@puzzle-book/engine/book/book';
-import type { Pantry } from '@puzzle-book/engine/book/recipe';
+import type { Pantry } from '@puzzle-book/engine/book/recipeInputs';
 import { UserError } from '@puzzle-book/engine/core/errors';
 import { MAX_SEED } from '@puzzle-book/engine/core/random';
 import { decodeProject, newProject } from '@puzzle-book/engine/library/project';

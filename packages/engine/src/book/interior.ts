@@ -1,49 +1,19 @@
 // From a book to its pages, in order and numbered.
 import { chunks } from '../core/chunks';
 import { step, type Job } from '../core/job';
-import type { Sheet } from '../page/block';
 import type { Fonts } from '../page/fonts';
-import { group, type Item, type Page } from '../page/model';
-import { MISSING_PHOTO } from '../page/pictures';
 import { setAnswers, setSheets } from '../page/sheets';
 import type { Style } from '../page/style';
-import { drawText } from '../page/text';
-import { isPictureTool } from '../tools/pictureTool';
-import { toolOf } from '../tools/registry';
-import type { BasePayload, Tool } from '../tools/tool';
 import { tidyText } from '../words/entries';
 import type { Book } from './book';
 import { gutterFor } from './kdp';
 import { leafOf, type Leaf } from './leaf';
 import { matterOf, type ContentsEntry } from './matter';
-import { stateOf, type State } from './pieces';
-import { pieceCount, sectionTitle, type Place } from './sections';
-import { lookOf, sheetOf, standIn, styleOf } from './sheets';
+import { placeAll, type HasPhoto, type Placed } from './placed';
+import { createPress, type BookPage, type Span } from './press';
+import { sectionTitle } from './sections';
+import { standIn, styleOf } from './sheets';
 import { WORDINGS } from './wording';
-
-/** A piece, as it stands in the book. */
-export interface Placed extends Place {
-  tool: Tool;
-  payload: BasePayload;
-  state: State;
-  style: Style;
-  sheet: Sheet;
-  /** Such as “Puzzle 12”. Pictures are not counted. */
-  label: string;
-  page: number;
-  answerPage?: number;
-}
-
-export interface BookPage extends Page {
-  number: number;
-  role: 'title' | 'matter' | 'puzzle' | 'answer' | 'blank';
-  pieces: Placed[];
-}
-
-export type HasPhoto = (uri: string) => boolean;
-
-/** The first page and the last. */
-export type Span = [number, number];
 
 export interface Interior {
   pages: BookPage[];
@@ -56,94 +26,6 @@ export interface Interior {
 /** Answers are set this many at a time: a whole number of pages at any density. */
 const ANSWERS_AT_ONCE = 36;
 const MOST_LARGE_PRINT_ANSWERS = 6;
-
-const LACKS_PHOTO: State = { is: 'faulty', fault: MISSING_PHOTO };
-
-function* placeAll(book: Book, fonts: Fonts, hasPhoto: HasPhoto): Job<Placed[][]> {
-  const total = pieceCount(book);
-  const sections: Placed[][] = [];
-  let [seen, puzzles] = [0, 0];
-  for (const [index, section] of book.sections.entries()) {
-    const tool = toolOf(section);
-    const placed: Placed[] = [];
-    for (const [at, { payload }] of section.pieces.entries()) {
-      const own = stateOf(payload, tool);
-      const state =
-        own.is === 'made' && tool.photos?.(payload, true).every(hasPhoto) === false ? LACKS_PHOTO : own;
-      const { language } = state.is === 'made' ? payload : section.template;
-      const style = styleOf({ ...lookOf(book, section), language }, fonts);
-      const label = isPictureTool(tool) ? '' : `${WORDINGS[book.language].puzzle} ${++puzzles}`;
-      const sheet = state.is === 'made' ? sheetOf(payload, tool, style) : standIn(tool);
-      placed.push({ section: index, at, tool, payload, state, style, sheet, label, page: 0 });
-      yield ++seen / total;
-    }
-    sections.push(placed);
-  }
-  return sections;
-}
-
-/** Adds pages, each with its margins and its footer. */
-function createPress(book: Book, leaf: Leaf, style: Style) {
-  const pages: BookPage[] = [];
-  const wording = WORDINGS[book.language];
-  const type = { face: style.regular, size: leaf.footerSize, minor: true };
-
-  function footer({ number, role, pieces }: BookPage): Item[] {
-    const answers = role === 'puzzle' ? pieces.flatMap(({ answerPage }) => answerPage ?? []) : [];
-    const lead =
-      answers.length === 1
-        ? wording.answerOn
-        : new Set(answers).size === 1
-          ? wording.answersOn
-          : wording.answersFrom;
-    const sides = [
-      [0, 'left'],
-      [leaf.area.width, 'right'],
-    ] as const;
-    const [[outerX, outer], [innerX, inner]] = number % 2 ? [sides[1], sides[0]] : sides;
-    return [
-      ...drawText(String(number), { ...type, face: style.bold }, outerX, leaf.footerBaseline, outer),
-      ...(answers.length > 0
-        ? drawText(`${lead} ${answers[0]}`, type, innerX, leaf.footerBaseline, inner)
-        : []),
-    ];
-  }
-
-  function add(
-    role: BookPage['role'],
-    draw: () => Item[],
-    pieces: Placed[] = [],
-    numbered = pieces.length > 0,
-  ): number {
-    const number = pages.length + 1;
-    const page: BookPage = {
-      width: leaf.paper.width,
-      height: leaf.paper.height,
-      number,
-      role,
-      pieces,
-      draw: () => [
-        group(
-          leaf.left[number % 2],
-          leaf.top,
-          numbered && book.pageNumbers ? [...draw(), ...footer(page)] : draw(),
-        ),
-      ],
-    };
-    return pages.push(page);
-  }
-
-  return {
-    pages,
-    add,
-    /** Loose sheets have no left and right, so only a bound book turns. */
-    turnTo(side: 'left' | 'right', always = false) {
-      const nextIsRight = pages.length % 2 === 0;
-      if ((always || book.printer === 'kdp') && nextIsRight !== (side === 'right')) add('blank', () => []);
-    },
-    spanFrom: (before: number): Span | null => (pages.length > before ? [before + 1, pages.length] : null),
-  };
-}
 
 /** A book of one section lists its puzzles, if they have titles of their own. */
 function contentsOf(

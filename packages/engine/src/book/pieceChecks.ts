@@ -4,7 +4,7 @@ import type { Job } from '../core/job';
 import { remembered } from '../core/remembered';
 import type { BasePayload, Tool } from '../tools/tool';
 import type { Finding } from './findings';
-import type { Placed } from './interior';
+import type { Placed } from './placed';
 import { signatureOf } from './pieces';
 
 const warningsOf = remembered((payload: BasePayload, tool: Tool) => tool.report(payload).warnings);

@@ -14,7 +14,7 @@ import { BOOK_DEFAULTS, type Book } from './book';
 import type { Cover } from './cover/cover';
 import { shrunk, wrapOf } from './cover/wrap';
 import { removalOfPicture, type CheckId, type Finding } from './findings';
-import type { BookPage } from './interior';
+import type { BookPage } from './press';
 import { gutterFor, isColor, KDP, pageRange, PAPERS, TRIM_IDS, trimName } from './kdp';
 import { bleedOf, trimOf } from './leaf';
 

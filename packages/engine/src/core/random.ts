@@ -34,6 +34,9 @@ export function childSeed(seed: number, index: number): number {
   return scramble(scramble(seed) + Math.imul(index + 1, GOLDEN_GAMMA));
 }
 
+/** For one of several puzzles, of which the first is the one that the seed gives by itself. */
+export const seedAt = (seed: number, index: number): number => (index === 0 ? seed : childSeed(seed, index));
+
 export function shuffle<List extends { length: number; [index: number]: unknown }>(
   list: List,
   random: Random,

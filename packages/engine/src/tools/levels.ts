@@ -2,7 +2,7 @@
 import { number, string } from 'yup';
 import { counted } from '../core/counted';
 import type { Language } from '../core/language';
-import { childSeed } from '../core/random';
+import { seedAt } from '../core/random';
 import { among, option, ranging, type Option } from './options';
 import type { BasePayload, Report } from './tool';
 
@@ -53,7 +53,7 @@ export const singlesOf = <Payload extends Graded & { puzzles: unknown[] }>(
     ...payload,
     difficulty,
     count: 1,
-    seed: at === 0 ? payload.seed : childSeed(payload.seed, at),
+    seed: seedAt(payload.seed, at),
     puzzles: payload.puzzles.slice(at, at + 1),
   }));
 

@@ -1,6 +1,6 @@
 // Versions A, B, C… of one list, so that neighbors in a class cannot copy.
 import { step, type Job } from '../core/job';
-import { childSeed } from '../core/random';
+import { seedAt } from '../core/random';
 import type { WordPayload, WordPuzzle } from './wordTool';
 
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
@@ -15,16 +15,13 @@ export const versionsOf = <Payload extends WordPayload>(payload: Payload): Paylo
   ...payload.otherVersions.map((puzzle) => ({ ...payload, ...puzzle })),
 ];
 
-/** Version A is the puzzle that the seed gives by itself. */
-const seedOf = (seed: number, index: number) => (index === 0 ? seed : childSeed(seed, index));
-
 export function* makeVersions<Puzzle extends WordPuzzle>(
   { seed, versions }: WordPayload<Puzzle>,
   make: (seed: number, earlier: readonly Puzzle[]) => Job<Puzzle>,
 ): Job<Puzzle & { otherVersions: Puzzle[] }> {
   const made: Puzzle[] = [];
   for (let index = 0; index < versions; index++) {
-    made.push(yield* step(make(seedOf(seed, index), made), index, versions));
+    made.push(yield* step(make(seedAt(seed, index), made), index, versions));
   }
   return { ...made[0], otherVersions: made.slice(1) };
 }
@@ -45,7 +42,7 @@ export function singleVersions<Payload extends WordPayload>(payload: Payload): P
   const made = versionsOf(payload);
   return Array.from({ length: payload.versions }, (_, index) => ({
     ...(made[index] ?? payload),
-    seed: seedOf(payload.seed, index),
+    seed: seedAt(payload.seed, index),
     versions: 1,
     otherVersions: [],
   }));

@@ -1,6 +1,6 @@
 import { mdiArrowDown, mdiArrowLeft, mdiArrowUp, mdiPlus } from '@mdi/js';
 import type { Book } from '@puzzle-book/engine/book/book';
-import type { Span } from '@puzzle-book/engine/book/interior';
+import type { Span } from '@puzzle-book/engine/book/press';
 import { BACK_PAGES, FRONT_PAGES, NAMING } from '@puzzle-book/engine/book/options';
 import { sectionTitle } from '@puzzle-book/engine/book/sections';
 import { counted } from '@puzzle-book/engine/core/counted';

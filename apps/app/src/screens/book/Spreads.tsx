@@ -1,5 +1,5 @@
 // Facing pages, in a long scroll of which only the part in view is drawn.
-import type { BookPage } from '@puzzle-book/engine/book/interior';
+import type { BookPage } from '@puzzle-book/engine/book/press';
 import { clamp } from '@puzzle-book/engine/core/clamp';
 import { fitted } from '@puzzle-book/engine/page/framing';
 import type { Size } from '@puzzle-book/engine/page/model';

@@ -1,6 +1,6 @@
 import { array, number, object, string } from 'yup';
 import { counted } from '../../core/counted';
-import { childSeed } from '../../core/random';
+import { childSeed, seedAt } from '../../core/random';
 import { blankRows } from '../../page/blanks';
 import type { Sheet } from '../../page/block';
 import { panelBlock } from '../../page/panel';
@@ -139,7 +139,7 @@ export const cryptogramTool: Tool<CryptogramPayload> = {
       payload.sentences.map((sentence, at) => ({
         ...payload,
         sentences: [sentence],
-        seed: at === 0 ? payload.seed : childSeed(payload.seed, at),
+        seed: seedAt(payload.seed, at),
         puzzles: payload.puzzles.slice(at, at + 1),
       })),
   },
