@@ -1,6 +1,6 @@
 // What the phone app asks of its user, read from the native projects that Expo writes.
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -34,6 +34,20 @@ test('Android gets the network and, up to Android 12, the photos; no ad ID, and 
   expect(manifest).toMatch(/\.AD_ID" tools:node="remove"/);
   expect(manifest).toContain('android:allowBackup="false"');
   expect(manifest).toMatch(/ads.APPLICATION_ID" android:value="ca-app-pub-3940256099942544~/);
+});
+
+test('what the native modules add to that is for the ads, and needs no consent', () => {
+  const manifest = written('android/app/src/main/AndroidManifest.xml');
+  const added = Object.keys(JSON.parse(written('package.json')).dependencies)
+    .map((name) => join(root, 'node_modules', name, 'android/src/main/AndroidManifest.xml'))
+    .filter(existsSync)
+    .flatMap((path) => readFileSync(path, 'utf8').match(/android\.permission\.\w+/g) ?? [])
+    .filter((permission) => !manifest.includes(permission));
+  expect(added.sort()).toEqual(['android.permission.ACCESS_NETWORK_STATE', 'android.permission.WAKE_LOCK']);
+});
+
+test('Android does not mirror the screens', () => {
+  expect(written('android/app/src/main/AndroidManifest.xml')).toContain('android:supportsRtl="false"');
 });
 
 test('iOS asks for the photo library alone, and has the ad ID of the build', () => {

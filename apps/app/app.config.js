@@ -1,3 +1,4 @@
+const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 const { version } = require('../../package.json');
 
 /** Google's sample apps, which show only test ads. Without any app ID, the ad library stops the app at start-up. */
@@ -7,6 +8,13 @@ const TEST_APP_IDS = {
 };
 
 const ACCENT = '#C63D22';
+
+/** On a phone set to Arabic or Hebrew, Android would mirror facing pages and the crop frame. */
+const leftToRight = (config) =>
+  withAndroidManifest(config, (manifest) => {
+    AndroidConfig.Manifest.getMainApplicationOrThrow(manifest.modResults).$['android:supportsRtl'] = 'false';
+    return manifest;
+  });
 
 module.exports = {
   name: 'Puzzle Book Creator',
@@ -37,6 +45,7 @@ module.exports = {
   },
   web: { output: 'single' },
   plugins: [
+    leftToRight,
     [
       'expo-image-picker',
       {

@@ -9,12 +9,17 @@ import {
 import { printAsync } from 'expo-print';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 import { strFromU8, strToU8 } from 'fflate';
-import { BackHandler, Dimensions, Keyboard, Linking } from 'react-native';
+import { randomBytes } from 'node:crypto';
+import { AccessibilityInfo, BackHandler, Dimensions, Keyboard, Linking } from 'react-native';
 import { App } from './App';
 import { library } from './library';
 import { readSamplePhoto } from './platform/assets';
+import { readUri } from './platform/uris';
 import { disk } from './testing/fileSystem';
 import { tap } from './testing/screens';
+
+const resize = (width, height) =>
+  act(async () => Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } }));
 
 async function makePuzzle() {
   await render(<App />);
@@ -55,13 +60,17 @@ test('where sharing is unavailable, the saved path is shown', async () => {
 
 test('a full disk gives a message, and the work can be saved once there is room', async () => {
   await makePuzzle();
-  disk.freeBytes = 0;
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  disk.freeBytes = 100;
   await tap('Save');
   await screen.findByText(/^There is not enough free space/);
+  expect(announce).toHaveBeenCalledWith(expect.stringMatching(/^There is not enough free space/));
+  expect(await library.listProjects()).toEqual({ rows: [], unreadable: [] });
   disk.freeBytes = Infinity;
   await tap('Save');
   await screen.findByText('Saved');
   expect((await library.listProjects()).rows).toMatchObject([{ name: 'Baking Day' }]);
+  await waitFor(() => expect(disk.openHandles).toBe(0));
 });
 
 test('Home offers unsaved work back after a kill', async () => {
@@ -182,8 +191,6 @@ test('Android’s Back button asks before it leaves unsaved work', async () => {
 
 test('the preview gives way to the keyboard, and moves beside the settings when the phone is turned', async () => {
   const listening = jest.spyOn(Keyboard, 'addListener');
-  const resize = (width, height) =>
-    act(async () => Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } }));
   await resize(390, 844);
   await makePuzzle();
   const [, onShow] = listening.mock.calls.findLast(([event]) => event === 'keyboardDidShow');
@@ -194,12 +201,36 @@ test('the preview gives way to the keyboard, and moves beside the settings when 
   await resize(390, 844);
 });
 
+test('turning the phone leaves a dialog open, with what was typed in it', async () => {
+  await resize(390, 844);
+  await makePuzzle();
+  await tap('Pick a theme');
+  await fireEvent.changeText(await screen.findByLabelText('Search themes'), 'herb');
+  await resize(844, 390);
+  expect(screen.getByLabelText('Search themes')).toHaveDisplayValue('herb');
+  await resize(390, 844);
+});
+
+test('the pickers’ copies are removed when the app starts, and nothing else in the cache is', async () => {
+  disk.folders.add('file:///cache/ImagePicker');
+  disk.files.set('file:///cache/ImagePicker/a.jpg', strToU8('a')).set('file:///cache/font.ttf', strToU8('b'));
+  await render(<App />);
+  await screen.findByText('No projects yet');
+  expect([...disk.files.keys()]).toEqual(['file:///cache/font.ttf']);
+});
+
+test('a file that takes several reads comes whole', async () => {
+  const bytes = randomBytes(9 * 2 ** 20 + 1);
+  disk.files.set('file:///cache/large.zip', bytes);
+  expect(bytes.equals(await readUri('file:///cache/large.zip'))).toBe(true);
+});
+
 test('a backup goes to the share sheet, and restores from the document picker', async () => {
   await library.addNote('mazes');
   await render(<App />);
   await tap('Settings');
   await tap('Back up everything');
-  await screen.findByText(/^Exported Puzzle Book Creator backup/);
+  await screen.findByText(/^Exported Puzzle Book Creator backup.*only if you saved it outside/);
   const [uri, { mimeType }] = shareAsync.mock.lastCall;
   const zip = disk.files.get(uri);
   disk.files.clear();

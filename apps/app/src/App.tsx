@@ -1,3 +1,4 @@
+import { bestEffort } from '@puzzle-book/engine/library/host';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useFonts } from 'expo-font';
@@ -7,6 +8,7 @@ import { useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { library } from './library';
 import { FACE_ASSETS } from './platform/faceAssets';
+import { removePickedCopies } from './platform/uris';
 import { linking } from './platform/window';
 import type { Routes } from './routes';
 import { NewBookScreen } from './screens/book/NewBookScreen';
@@ -29,7 +31,10 @@ export function App() {
   const [fontsLoaded, fontFault] = useFonts(UI_FONTS);
   const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const { background } = usePalette();
-  useEffect(() => void library.sweep(), []);
+  useEffect(() => {
+    void library.sweep();
+    void bestEffort(removePickedCopies());
+  }, []);
   if (!fontsLoaded && !fontFault) return null;
 
   return (

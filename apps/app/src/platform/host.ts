@@ -1,7 +1,7 @@
 import { createQueue, StorageFull, type FileStore, type Host } from '@puzzle-book/engine/library/host';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { Paths, type File } from 'expo-file-system';
+import { FileMode, Paths, type File } from 'expo-file-system';
 import { fileAt, folderAt } from './libraryFolder';
 
 /** Neither system gives a full disk an error code of its own here, so it is told by the space left. */
@@ -29,7 +29,9 @@ const files: FileStore = {
     const file = fileAt(path);
     return writing(file, bytes.length, async () => {
       if (!file.exists) file.create();
-      await file.write(bytes, { append: true });
+      // Not `file.write`: on a full disk it writes a part in silence on Android, and stops the app on iOS.
+      const handle = file.open(FileMode.Append);
+      await handle.writeBytes(bytes).finally(() => handle.close());
     });
   },
   move: (from, to) => writing(fileAt(to), 0, () => fileAt(from).move(fileAt(to))),

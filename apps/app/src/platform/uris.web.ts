@@ -9,6 +9,8 @@ export async function readUri(uri: string): Promise<Uint8Array> {
   return new Uint8Array(await response.arrayBuffer());
 }
 
+export const removePickedCopies = async (): Promise<void> => undefined;
+
 export async function lendUri(path: string): Promise<LentUri | null> {
   const bytes = await host.files.read(path);
   if (!bytes) return null;

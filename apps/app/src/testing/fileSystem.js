@@ -1,7 +1,9 @@
 // expo-file-system in memory. It throws where the real one is documented to.
 const ROOT = 'file:///documents';
 
-export const disk = { files: new Map(), folders: new Set([ROOT]), freeBytes: Infinity };
+export const disk = { files: new Map(), folders: new Set([ROOT]), freeBytes: Infinity, openHandles: 0 };
+
+export const FileMode = { ReadOnly: 'r', Append: 'wa' };
 
 const parentOf = (uri) => uri.slice(0, uri.lastIndexOf('/'));
 
@@ -62,9 +64,23 @@ export class File extends Entry {
     need(this.exists, 'It does not exist');
     return disk.files.get(this.uri);
   }
-  async write(bytes, { append }) {
-    need(bytes.length <= disk.freeBytes, 'No space left on device');
-    disk.files.set(this.uri, Uint8Array.from([...(append ? await this.bytes() : []), ...bytes]));
+  get size() {
+    return disk.files.get(this.uri)?.length ?? 0;
+  }
+  open(mode) {
+    need(this.exists, 'It does not exist');
+    let offset = 0;
+    disk.openHandles++;
+    return {
+      readBytes: async (length) => disk.files.get(this.uri).slice(offset, (offset += length)),
+      writeBytes: async (bytes) => {
+        need(mode === FileMode.Append, 'It is not open for writing');
+        const fitting = bytes.subarray(0, disk.freeBytes);
+        disk.files.set(this.uri, Uint8Array.from([...disk.files.get(this.uri), ...fitting]));
+        need(fitting.length === bytes.length, 'No space left on device');
+      },
+      close: () => void disk.openHandles--,
+    };
   }
   async move(target) {
     need(!target.exists && target.parentDirectory.exists, 'It cannot be moved there');
@@ -75,6 +91,7 @@ export class File extends Entry {
 
 export const Paths = {
   document: new Directory(ROOT),
+  cache: new Directory('file:///cache'),
   get availableDiskSpace() {
     return disk.freeBytes;
   },

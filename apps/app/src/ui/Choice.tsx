@@ -39,7 +39,12 @@ export const ChipRow = (props: ComponentProps<typeof Row>) => <Row wrap style={{
 export function ChipStrip(props: ComponentProps<typeof Row>) {
   if (useIsWide()) return <ChipRow role="radiogroup" {...props} />;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={{ marginHorizontal: -16 }}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={{ marginHorizontal: -16 }}
+    >
       <ChipRow role="radiogroup" wrap={false} style={{ paddingHorizontal: 16 }} {...props} />
     </ScrollView>
   );

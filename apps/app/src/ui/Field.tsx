@@ -11,11 +11,14 @@ interface Props extends TextInputProps {
   fault?: string;
 }
 
+const LINE_HEIGHT = 20;
+
 /** A text box whose label is only spoken. */
 export function Input({ label, fault, style, ...rest }: Props) {
   const palette = usePalette();
   const look = {
-    minHeight: 48,
+    // On a phone, `numberOfLines` is only the most that a box grows to.
+    minHeight: 28 + LINE_HEIGHT * (rest.numberOfLines ?? 1),
     minWidth: 0,
     paddingHorizontal: 14,
     paddingVertical: 12,
@@ -29,7 +32,13 @@ export function Input({ label, fault, style, ...rest }: Props) {
     fontSize: 16,
   };
   return (
-    <TextInput aria-label={label} placeholderTextColor={palette.secondary} style={[look, style]} {...rest} />
+    <TextInput
+      aria-label={label}
+      textAlignVertical={rest.multiline ? 'top' : undefined}
+      placeholderTextColor={palette.secondary}
+      style={[look, style]}
+      {...rest}
+    />
   );
 }
 

@@ -5,6 +5,7 @@ import { mdiClose } from '@mdi/js';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { RADIUS, usePalette } from './theme';
+import { useAnnounced } from './useAnnounced';
 
 interface Props {
   kind?: 'error' | 'warning';
@@ -16,6 +17,7 @@ interface Props {
 
 export function Notice({ kind = 'warning', message, onDismiss, children }: Props) {
   const backgroundColor = usePalette()[kind === 'error' ? 'errorWash' : 'warningWash'];
+  useAnnounced(kind === 'error' ? message : undefined);
   return (
     <Row gap={0} style={{ backgroundColor, borderRadius: RADIUS }}>
       <Column grow style={{ padding: 12 }}>
@@ -38,6 +40,7 @@ export function Progress({ label, done, onCancel }: { label: string; done: numbe
       <Column grow gap={6}>
         <Text size="small">{label}</Text>
         <View
+          accessible
           role="progressbar"
           aria-label={label}
           aria-valuenow={percent}

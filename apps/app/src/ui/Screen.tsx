@@ -1,6 +1,6 @@
 import { mdiArrowLeft, mdiClose } from '@mdi/js';
-import type { ComponentRef, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { useEffect, type ComponentRef, type ReactNode, type Ref } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ModalLayer } from '../platform/window';
 import { IconButton } from './Button';
@@ -89,6 +89,10 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
   const { background } = usePalette();
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
+  // The keyboard of the screen beneath would cover it.
+  useEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
   const place = wide
     ? ({ flex: 1, width: 420, paddingTop: insets.top, paddingLeft: insets.left } as const)
     : ({ maxHeight: '88%', borderTopLeftRadius: 20, borderTopRightRadius: 20 } as const);

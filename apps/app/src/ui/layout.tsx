@@ -1,6 +1,7 @@
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { Text } from './Text';
 import { RADIUS, READING_WIDTH, usePalette } from './theme';
+import { useAnnounced } from './useAnnounced';
 
 interface BoxProps extends ViewProps {
   gap?: number;
@@ -26,6 +27,7 @@ export function useCardStyle(): ViewStyle {
 }
 
 export function Fault({ children }: { children?: string }) {
+  useAnnounced(children);
   if (!children) return null;
   return (
     <Text role="alert" size="small" tone="error">

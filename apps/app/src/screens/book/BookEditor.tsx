@@ -15,15 +15,14 @@ import { saveSession } from '../../session/save';
 import { faultOf } from '../../tools/toolFront';
 import { Button } from '../../ui/Button';
 import { useQuestion } from '../../ui/Dialog';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { Notice, Progress } from '../../ui/Notice';
 import { Footer, Scroller } from '../../ui/Screen';
 import { Tabs } from '../../ui/Tabs';
-import { useIsWide, usePalette } from '../../ui/theme';
-import { usePreviewHeight } from '../../ui/usePreviewHeight';
 import { useTask } from '../../ui/useTask';
 import { EditorHeader } from '../editor/EditorHeader';
 import { useKeeping } from '../editor/useKeeping';
+import { Workbench } from '../editor/Workbench';
 import { CheckPanel } from './CheckPanel';
 import { ContentsPanel, type Part } from './ContentsPanel';
 import { CoverPanel, CoverPreview } from './CoverPanel';
@@ -35,10 +34,7 @@ const TABS = ['Contents', 'Setup', 'Cover', 'Check'] as const;
 const WIDTH = { settings: 360, check: 300, forBoth: 1200 };
 
 export function BookEditor({ session, navigation, route }: ScreenProps<'Editor'> & { session: BookSession }) {
-  const palette = usePalette();
-  const wide = useIsWide();
   const showsCheck = useWindowDimensions().width >= WIDTH.forBoth;
-  const previewHeight = usePreviewHeight();
   const workshop = workshopOf(session);
   const { proof, findings, settled, waiting, paused, fault } = useStore(workshop.store);
   const { history, draftFault } = useStore(session.store);
@@ -102,17 +98,14 @@ export function BookEditor({ session, navigation, route }: ScreenProps<'Editor'>
   const total = pieceCount(book);
   const errors = errorsIn(findings).length;
   const check = <CheckPanel {...props} findings={findings} settled={settled} />;
-  const preview = (
-    <Column grow gap={0} style={{ backgroundColor: palette.desk }}>
-      {tab === 'Cover' ? (
-        <CoverPreview {...props} />
-      ) : (
-        <Spreads {...props} goal={goal} summary={pageName(book)} />
-      )}
-    </Column>
-  );
+  const preview =
+    tab === 'Cover' ? (
+      <CoverPreview {...props} />
+    ) : (
+      <Spreads {...props} goal={goal} summary={pageName(book)} />
+    );
   const settings = (
-    <Column grow gap={0} style={[{ backgroundColor: palette.card }, wide && { maxWidth: WIDTH.settings }]}>
+    <>
       <Tabs
         names={TABS.filter((name) => name !== 'Check' || !showsCheck)}
         current={tab}
@@ -163,28 +156,24 @@ export function BookEditor({ session, navigation, route }: ScreenProps<'Editor'>
           />
         )}
       </Footer>
-    </Column>
+    </>
   );
 
   return (
     <>
       <EditorHeader session={session} onSave={() => task.startNext(save)} />
-      {wide ? (
-        <Row grow gap={0} style={{ alignItems: 'stretch', borderTopWidth: 1, borderColor: palette.hairline }}>
-          {settings}
-          {preview}
-          {showsCheck ? (
+      <Workbench
+        settings={settings}
+        settingsWidth={WIDTH.settings}
+        preview={preview}
+        aside={
+          showsCheck ? (
             <Column role="region" aria-label="Check" gap={0} style={{ width: WIDTH.check }}>
               <Scroller>{check}</Scroller>
             </Column>
-          ) : null}
-        </Row>
-      ) : (
-        <>
-          {previewHeight > 0 ? <Column style={{ height: previewHeight * 0.9 }}>{preview}</Column> : null}
-          {settings}
-        </>
-      )}
+          ) : null
+        }
+      />
       {dialog}
     </>
   );

@@ -7,7 +7,6 @@ import { problemsOf, type Problem } from '@puzzle-book/engine/tools/validation';
 import { isWordTool } from '@puzzle-book/engine/tools/wordTool';
 import type { WordList } from '@puzzle-book/engine/words/readList';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { PhotoNotices, PhotoPrompt } from '../../tools/pictures/PhotoPrompt';
 import { usePhotoPicker } from '../../tools/pictures/usePhotoPicker';
@@ -15,18 +14,17 @@ import { frontOf } from '../../tools/registry';
 import { addList } from '../../tools/shared/entries';
 import type { Tab } from '../../tools/toolFront';
 import { Button, IconButton } from '../../ui/Button';
-import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Scroller, type ScrollerHandle } from '../../ui/Screen';
 import { Tabs } from '../../ui/Tabs';
-import { useIsWide, usePalette } from '../../ui/theme';
-import { usePreviewHeight } from '../../ui/usePreviewHeight';
+import { useIsWide } from '../../ui/theme';
 import { PrintWarnings } from '../PrintWarnings';
 import { ActionBar } from './ActionBar';
 import { EditorHeader } from './EditorHeader';
 import { useFileImport } from './FileImport';
 import { Preview } from './Preview';
 import { useEditorActions, type EditorProps } from './useEditorActions';
+import { Workbench } from './Workbench';
 
 const SETTINGS_WIDTH = 420;
 
@@ -38,10 +36,7 @@ export function Editor(props: EditorProps) {
   const { session, navigation, route } = props;
   const { tool } = session;
   const front = frontOf(tool.id);
-  const palette = usePalette();
   const wide = useIsWide();
-  const { width } = useWindowDimensions();
-  const previewHeight = usePreviewHeight();
   const state = useStore(session.store);
   const project = state.history.present;
   const { payload } = project;
@@ -98,11 +93,7 @@ export function Editor(props: EditorProps) {
     />
   );
   const settings = (
-    <Column
-      grow
-      gap={0}
-      style={[{ backgroundColor: palette.card }, wide && { maxWidth: Math.min(SETTINGS_WIDTH, width / 2) }]}
-    >
+    <>
       <Tabs
         names={front.tabs.map(({ name }) => name)}
         current={tab.name}
@@ -152,7 +143,7 @@ export function Editor(props: EditorProps) {
         onExport={actions.openExport}
         onDone={session.isInBook ? actions.save : undefined}
       />
-    </Column>
+    </>
   );
 
   return (
@@ -171,16 +162,8 @@ export function Editor(props: EditorProps) {
       </EditorHeader>
       {needsPhoto ? (
         <PhotoPrompt picker={photoPicker} advice={front.photoAdvice} />
-      ) : wide ? (
-        <Row grow gap={0} style={{ alignItems: 'stretch', borderTopWidth: 1, borderColor: palette.hairline }}>
-          {settings}
-          {preview}
-        </Row>
       ) : (
-        <>
-          {previewHeight > 0 ? <Column style={{ height: previewHeight }}>{preview}</Column> : null}
-          {settings}
-        </>
+        <Workbench settings={settings} settingsWidth={SETTINGS_WIDTH} preview={preview} />
       )}
       {actions.dialog}
       {listImport.dialog}

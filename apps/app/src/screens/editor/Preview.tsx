@@ -10,7 +10,6 @@ import { Desk, Paper } from '../../ui/Desk';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Pager } from '../../ui/Pager';
-import { usePalette } from '../../ui/theme';
 import { Zoomed } from '../../ui/Zoomed';
 
 interface Props {
@@ -33,10 +32,10 @@ export function Preview({ session, project, summary, promise, Stage, showsLastPa
   const index = Math.min(showsLastPage ? Infinity : wanted, pages.length - 1);
   const page = pages[index];
   const place = `Page ${index + 1} of ${pages.length}`;
-  const desk = { backgroundColor: usePalette().desk, paddingHorizontal: 12 };
+  const desk = { paddingHorizontal: 12 };
 
   // The editor's own notice offers to pick the photo again.
-  if (refusal === MISSING_PHOTO) return <Column grow style={desk} />;
+  if (refusal === MISSING_PHOTO) return null;
   if (refusal) {
     return (
       <Column grow style={[desk, { justifyContent: 'center' }]}>

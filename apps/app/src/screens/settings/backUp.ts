@@ -2,6 +2,7 @@ import { counted } from '@puzzle-book/engine/core/counted';
 import { fileStem } from '@puzzle-book/engine/export/fileName';
 import { library } from '../../library';
 import { host } from '../../platform/host';
+import { OUTLET } from '../../platform/outlet';
 import { sendOut } from '../../sendOut';
 import type { RunJob } from '../../ui/useTask';
 
@@ -12,7 +13,12 @@ export async function backUp(run: RunJob, project?: { id: string; name: string }
   const { path, unreadable } = await library.backUp(project?.id ?? null, name, run);
   const outcome = await sendOut(path);
   if (!project) await library.noteBackup(began);
-  return unreadable > 0
-    ? `${outcome} It lacks ${counted(unreadable, 'item')} that cannot be opened here.`
-    : outcome;
+  return [
+    outcome,
+    // A share sheet does not say whether it was cancelled.
+    OUTLET === 'share' && 'It protects your work only if you saved it outside this app.',
+    unreadable > 0 && `It lacks ${counted(unreadable, 'item')} that cannot be opened here.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
