@@ -227,3 +227,23 @@ test('only the pages in view are drawn', async ({ app, page }) => {
   await expect(app.control('Open page 128')).toBeVisible();
   await expect(page.locator('canvas')).toHaveCount(2);
 });
+
+test('a section opens at its first puzzle, its pages turn up close, and a children’s book gets children’s themes', async ({
+  app,
+}) => {
+  await app.startBook('Mixed activity book');
+  await expect(app.control('Export')).toBeVisible({ timeout: 120_000 });
+  await app.tap(/^Word Searches/);
+  await app.tap('Open page 8');
+  await app.page.getByRole('dialog').getByRole('button', { name: 'Next page' }).click();
+  await app.see(/^Page 9 of \d+$/);
+  await app.page.keyboard.press('Escape');
+  await app.tap('Pick themes');
+  await app.type('How many', '20');
+  await app.tap('Add 20 themes');
+  await expect(app.control('Export')).toBeVisible({ timeout: 120_000 });
+  await app.save();
+  const [{ pieces }] = (await app.records('projects'))[0].payload.sections;
+  const audienceOf = ({ payload }) => PACKS.find(({ name }) => name === payload.title).audience;
+  expect(pieces.map(audienceOf)).toEqual(Array(36).fill('children'));
+});

@@ -28,7 +28,7 @@ test('unsaved work survives a reload and a kill, down to a half-typed word', asy
   await page.close();
   const again = drive(await context.newPage());
   await again.page.goto('/');
-  await again.see('Unsaved work: “Sky”');
+  await again.see(/^SkyUnsaved · /);
   await again.tap('Continue');
   await again.see('10 of 10 words placed');
 });

@@ -24,6 +24,12 @@ test('from a folder of a static host, the app installs, and works after one visi
   await page.reload();
   await app.tap(/^Make a book: /);
   await app.tap(/^Classroom pack: /);
+  await app.tap(/^Word Searches/);
+  await app.pick(
+    { name: 'Trees.txt', mimeType: 'text/plain', buffer: Buffer.from('Oak\nElm\nBirch') },
+    'Import lists',
+  );
+  await app.tap('Add 1 list');
   await app.tap('Export');
   expect((await app.download('Export book')).name).toBe('Puzzle Pack.pdf');
   await page.reload();

@@ -8,6 +8,7 @@ const shown = (app) =>
     .locator('canvas')
     .locator('visible=true')
     .last()
+    .and(app.page.locator(':not([aria-busy])'))
     .evaluate((canvas) => canvas.toDataURL());
 
 async function saved(app) {
@@ -88,6 +89,24 @@ test('an edited photo becomes a coloring page, which is touched up, undone, and 
   await page.reload();
   await app.tap('Touch up', 'tab');
   await expect.poll(() => shown(app)).toBe(looped);
+});
+
+test('a line drawn up close, after the view was moved, lands where it was drawn', async ({ app }) => {
+  await app.tryExample('Coloring Page');
+  await app.choose('Touch up', 'Draw');
+  const art = app.control('The line art', 'img');
+  const whole = await art.boundingBox();
+  await app.tap('Zoom in');
+  await app.tap('Zoom in');
+  await app.tap('Drag to move the view', 'switch');
+  for (let drags = 0; drags < 3; drags++) await app.drag(art, [0.9, 0.9], [0.1, 0.1]);
+  await app.tap('Draw', 'radio');
+  await app.drag(art, [0.5, 0.5], [0.8, 0.8]);
+  const close = await art.boundingBox();
+  const { touches } = await saved(app);
+  expect(touches.map(({ points }) => points.slice(0, 2))).toEqual([
+    ['width', 'height'].map((side) => expect.closeTo(1 - close[side] / (8 * whole[side]))),
+  ]);
 });
 
 test('a file that is no picture is refused, and changes nothing', async ({ app }) => {

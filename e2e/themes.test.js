@@ -39,6 +39,17 @@ test('pasted sentences become a cryptogram each', async ({ app }) => {
   await app.see('2 puzzles');
 });
 
+test('a fault far down a long list of sentences is shown without the rest', async ({ app }) => {
+  await app.start('Cryptogram');
+  const sentences = Array.from({ length: 100 }, (_, at) => (at === 69 ? 'Hi!' : 'Look before you leap.'));
+  await app.type('Sentence 1', sentences.join('\n'));
+  await app.tap('Generate');
+  await expect(app.control('Sentence 70', 'textbox')).toHaveValue('Hi!');
+  await expect(app.control('Sentence 60', 'textbox')).toHaveCount(0);
+  await app.tap('Show more');
+  await expect(app.control('Sentence 60', 'textbox')).toHaveCount(1);
+});
+
 test('Home loads neither the packs nor the dictionary', async ({ app, page }) => {
   const scripts = [];
   page.on('response', (response) => response.url().endsWith('.js') && scripts.push(response.text()));

@@ -25,6 +25,12 @@
       #root {
         display: flex;
       }
+      @media (hover: hover) {
+        :is([role='button'], [role='tab']):not([aria-disabled='true']):hover,
+        [role='radio']:hover > div {
+          background-image: linear-gradient(#8882, #8882);
+        }
+      }
       :focus-visible {
         outline: 2px solid light-dark(#1d2433, #f2efe8);
         outline-offset: -2px;

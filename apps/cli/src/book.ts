@@ -32,6 +32,8 @@ function report(book: Book, pages: number, findings: Finding[]): void {
     ...passedChecks(book, findings).map((name) => `ok: ${name}`),
     ...findings.map((finding) => `${finding.severity}: ${describe(finding)}`),
   ];
+  if (findings.some(({ fix }) => fix?.change.printer))
+    lines.push('To print at home, put “printer: home” in the recipe.');
   if (book.printer === 'kdp') {
     const earnings = earningsOf(book, pages);
     const sum = (amount: number) => money(amount, book.market);

@@ -14,6 +14,7 @@ export function PageCanvas({ page, width, height }: PageCanvasProps) {
   // One painting at a time, and of those that wait only the last, so that a dragged slider builds no backlog.
   useLayoutEffect(() => {
     let wanted = true;
+    canvas.current?.setAttribute('aria-busy', 'true');
     const size = inWholePixels(
       scaledBy({ width, height }, Math.min(MOST_PIXELS_PER_POINT, devicePixelRatio)),
     );
@@ -22,6 +23,7 @@ export function PageCanvas({ page, width, height }: PageCanvasProps) {
       const { buffer } = await pixelsOfPage(page, size);
       const image = new ImageData(new Uint8ClampedArray(buffer as ArrayBuffer), size.width, size.height);
       if (canvas.current) Object.assign(canvas.current, size).getContext('2d')?.putImageData(image, 0, 0);
+      if (wanted) canvas.current?.removeAttribute('aria-busy');
     }).catch((error: Error) => wanted && setFault(error));
     return () => void (wanted = false);
   }, [inTurn, page, width, height]);

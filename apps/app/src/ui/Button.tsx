@@ -67,13 +67,22 @@ export function Button({ kind = 'plain', icon, style, ...rest }: ButtonProps) {
   );
 }
 
-export function IconButton({
-  icon,
-  ...rest
-}: Pick<TouchProps, 'label' | 'onPress' | 'disabled'> & { icon: string }) {
+interface IconButtonProps extends Pick<TouchProps, 'label' | 'onPress' | 'disabled'> {
+  icon: string;
+  /** Makes it a switch. */
+  isOn?: boolean;
+}
+
+export function IconButton({ icon, isOn, ...rest }: IconButtonProps) {
+  const { ink, card } = usePalette();
   return (
-    <Touch style={[CENTERED_ROW, { borderRadius: RADIUS }]} {...rest}>
-      <Icon path={icon} color={usePalette().ink} />
+    <Touch
+      role={isOn === undefined ? 'button' : 'switch'}
+      aria-checked={isOn}
+      style={[CENTERED_ROW, { borderRadius: RADIUS }, isOn && { backgroundColor: ink }]}
+      {...rest}
+    >
+      <Icon path={icon} color={isOn ? card : ink} />
     </Touch>
   );
 }

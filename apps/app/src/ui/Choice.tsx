@@ -4,17 +4,36 @@ import { CENTERED_ROW, Touch } from './Button';
 import { Icon } from './Icon';
 import { Column, Labeled, Row } from './layout';
 import { Text } from './Text';
-import { TOUCH, useIsWide, usePalette } from './theme';
+import { TOUCH, TYPE, useIsWide, usePalette } from './theme';
+
+/** What a choice looks like, shown on its chip. */
+export interface Sample {
+  fontFamily?: string;
+  /** A path, as of an icon. */
+  shape?: string;
+  swatch?: { ring: string; middle: string };
+}
 
 interface ChipProps extends ComponentProps<typeof Touch> {
   /** Shown instead of `label`. */
   text?: string;
   icon?: string;
   chosen?: boolean;
+  sample?: Sample;
 }
 
+const SWATCH = {
+  width: 22,
+  height: 22,
+  borderRadius: 11,
+  borderWidth: 7,
+  marginLeft: -6,
+  boxShadow: '0 0 0 1px #FFFFFF66',
+};
+
 /** It looks smaller than the area that takes a tap. */
-export function Chip({ text, icon, chosen, ...rest }: ChipProps) {
+export function Chip({ text, icon, chosen, sample = {}, ...rest }: ChipProps) {
+  const { fontFamily, shape, swatch } = sample;
   const { ink, card, hairline, secondary } = usePalette();
   const look = { backgroundColor: chosen ? ink : card, borderColor: chosen ? ink : hairline, borderWidth: 1 };
   return (
@@ -23,8 +42,16 @@ export function Chip({ text, icon, chosen, ...rest }: ChipProps) {
       style={{ justifyContent: 'center', borderRadius: TOUCH / 2, maxWidth: '100%' }}
       {...rest}
     >
-      <View style={[CENTERED_ROW, look, { gap: 4, minHeight: 36, paddingHorizontal: 13, borderRadius: 18 }]}>
-        <Text size="small" tone={chosen ? 'card' : 'ink'}>
+      <View style={[CENTERED_ROW, look, { gap: 6, minHeight: 36, paddingHorizontal: 13, borderRadius: 18 }]}>
+        {swatch ? (
+          <View style={[SWATCH, { borderColor: swatch.ring, backgroundColor: swatch.middle }]} />
+        ) : null}
+        {shape ? <Icon path={shape} color={chosen ? card : secondary} size={16} /> : null}
+        <Text
+          size="small"
+          tone={chosen ? 'card' : 'ink'}
+          style={fontFamily ? { fontFamily, fontSize: TYPE.body } : null}
+        >
           {text ?? rest.label}
         </Text>
         {icon ? <Icon path={icon} color={chosen ? card : secondary} size={15} /> : null}
@@ -55,11 +82,20 @@ interface ChoiceProps<Value> {
   hint?: string;
   options: readonly Value[];
   nameOf: (option: Value) => string;
+  sampleOf?: (option: Value) => Sample;
   value: Value;
   onChange: (option: Value) => void;
 }
 
-export function Choice<Value>({ label, hint, options, nameOf, value, onChange }: ChoiceProps<Value>) {
+export function Choice<Value>({
+  label,
+  hint,
+  options,
+  nameOf,
+  sampleOf,
+  value,
+  onChange,
+}: ChoiceProps<Value>) {
   return (
     <Labeled label={label} hint={hint}>
       <ChipRow role="radiogroup" aria-label={label}>
@@ -68,6 +104,7 @@ export function Choice<Value>({ label, hint, options, nameOf, value, onChange }:
             key={nameOf(option)}
             role="radio"
             label={nameOf(option)}
+            sample={sampleOf?.(option)}
             chosen={option === value}
             onPress={() => onChange(option)}
           />

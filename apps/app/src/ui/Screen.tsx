@@ -24,11 +24,21 @@ interface HeaderProps {
   children?: ReactNode;
 }
 
+/** Beside an editor's buttons, a phone has room for about this many letters of a title. */
+const SHORT_TITLE = 10;
+
 export function Header({ title, onBack, children }: HeaderProps) {
+  const isCramped = !useIsWide() && Boolean(children) && title.length > SHORT_TITLE;
   return (
     <Row gap={0} style={{ minHeight: 56, paddingLeft: 4, paddingRight: 12 }}>
       <IconButton icon={mdiArrowLeft} label="Back" onPress={onBack} />
-      <Text role="heading" size="title" numberOfLines={1} style={{ flex: 1 }}>
+      <Text
+        role="heading"
+        size={isCramped ? 'body' : 'title'}
+        strong
+        numberOfLines={isCramped ? 2 : 1}
+        style={{ flex: 1 }}
+      >
         {title}
       </Text>
       {children}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { Text } from './Text';
 import { RADIUS, READING_WIDTH, usePalette } from './theme';
@@ -59,6 +60,17 @@ export function Labeled({
   );
 }
 
-export const ReadingColumn = (props: ViewProps) => (
-  <Column grow gap={0} style={{ width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' }} {...props} />
+/** A row of a grid, whose cells keep their width when it is not full. */
+export const EvenRow = ({ columns, children }: { columns: number; children: ReactNode[] }) => (
+  <Row style={{ alignItems: 'stretch' }}>
+    {Array.from({ length: columns }, (_, at) => (
+      <Column key={at} grow>
+        {children[at]}
+      </Column>
+    ))}
+  </Row>
+);
+
+export const ReadingColumn = ({ maxWidth = READING_WIDTH, ...rest }: ViewProps & { maxWidth?: number }) => (
+  <Column grow gap={0} style={{ width: '100%', maxWidth, alignSelf: 'center' }} {...rest} />
 );

@@ -128,7 +128,7 @@ function checkCount(book: Book, count: number): Finding[] {
   const { least, most } = pageRange(book);
   const stock = `${trimName(book.trim)} with ${PAPERS[book.paper].name.toLowerCase()}`;
   if (count < least) {
-    const message = `The book has ${counted(count, 'page')}, and KDP needs ${least} for ${stock}. Add puzzles for ${least - count} more, or print it at home (printer: home)`;
+    const message = `The book has ${counted(count, 'page')}, and KDP needs ${least} for ${stock}. Add puzzles for ${least - count} more, or print it at home`;
     return [error('pages', message, { label: 'Print at home instead', change: { printer: 'home' } })];
   }
   if (count > most) {

@@ -27,7 +27,7 @@ export const STARTERS: Starter[] = [
   {
     id: 'wordsearch',
     name: 'Large-print word search',
-    blurb: '100 themed puzzles · 8.5×11 in',
+    blurb: '100 themed puzzles · 8.5×11\u00a0in',
     book: {
       title: 'The Big Word Search Book',
       subtitle: 'Themed puzzles to relax with',
@@ -44,7 +44,7 @@ export const STARTERS: Starter[] = [
   {
     id: 'sudoku',
     name: 'Graded sudoku',
-    blurb: '300 puzzles, Easy to Expert · 6×9 in',
+    blurb: '300 puzzles, Easy to Expert · 6×9\u00a0in',
     book: {
       title: 'Sudoku Step by Step',
       subtitle: 'Four levels, from Easy to Expert',
@@ -59,7 +59,7 @@ export const STARTERS: Starter[] = [
   {
     id: 'crossword',
     name: 'Crosswords',
-    blurb: '60 themed crosswords · 8.5×11 in',
+    blurb: '60 themed crosswords · 8.5×11\u00a0in',
     book: {
       title: 'Coffee Break Crosswords',
       subtitle: 'Themed puzzles for a quiet hour',

@@ -6,7 +6,7 @@ import { counted } from '@puzzle-book/engine/core/counted';
 import { messageOf, UserError } from '@puzzle-book/engine/core/errors';
 import { problemsOf } from '@puzzle-book/engine/tools/validation';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { workshopOf, type BookSession } from '../../book/workshop';
@@ -54,6 +54,10 @@ export function BookEditor({ session, navigation, route }: ScreenProps<'Editor'>
     if (focused) workshop.setActive(true);
   }, [workshop, focused]);
   useEffect(() => () => workshop.setActive(false), [workshop]);
+
+  // Whatever was refused, the user is now acting on it.
+  const dismissFault = useEffectEvent(task.dismiss);
+  useEffect(() => dismissFault(), [book]);
 
   async function save() {
     await saveSession(session, ask);

@@ -109,7 +109,9 @@ export function CheckPanel({
           ))}
         </Column>
       ) : null}
-      {book.printer === 'kdp' && proof ? <Earnings {...props} pages={proof.pages.length} /> : null}
+      {book.printer === 'kdp' && proof?.pieces.length ? (
+        <Earnings {...props} pages={proof.pages.length} />
+      ) : null}
     </Column>
   );
 }

@@ -11,7 +11,8 @@ import { useState } from 'react';
 import { OptionFields } from '../../tools/shared/OptionFields';
 import { Button, IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
 import { AddSection } from './AddSection';
 import type { BookPanelProps } from './panel';
 import { SectionPanel } from './SectionPanel';
@@ -39,13 +40,23 @@ export function ContentsPanel({
   if (index >= 0 || part === 'front' || part === 'back') {
     return (
       <>
-        <Button
-          kind="link"
-          icon={mdiArrowLeft}
-          label="All contents"
-          onPress={() => onPart(null)}
-          style={{ alignSelf: 'flex-start', marginVertical: -10 }}
-        />
+        <Row style={{ justifyContent: 'space-between', marginVertical: -10, marginLeft: -4 }}>
+          <Button kind="link" icon={mdiArrowLeft} label="All contents" onPress={() => onPart(null)} />
+          <Text
+            role="heading"
+            aria-level={2}
+            size="small"
+            strong
+            numberOfLines={2}
+            style={{ textAlign: 'right' }}
+          >
+            {index >= 0
+              ? `${sectionTitle(book.sections[index])} · ${book.sections[index].pieces.length}`
+              : part === 'front'
+                ? 'Front pages'
+                : 'Back pages'}
+          </Text>
+        </Row>
         {index >= 0 ? (
           <SectionPanel {...props} index={index} />
         ) : (
@@ -60,11 +71,11 @@ export function ContentsPanel({
     );
   }
 
-  const opening = (opened: Part, span?: Span | null) => ({
+  const opening = (opened: Part, span?: Span | null, page = span?.[0]) => ({
     aside: shown(span),
     onPress() {
       onPart(opened);
-      if (span) showPage(span[0]);
+      if (page) showPage(page);
     },
   });
   const swap = (at: number) =>
@@ -83,12 +94,13 @@ export function ContentsPanel({
       <Card title="Front pages" detail={namesOf(FRONT_PAGES, book)} {...opening('front', proof?.front)} />
       {book.sections.map((section, at) => {
         const title = sectionTitle(section);
+        const first = proof?.pieces.find((piece) => piece.section === at);
         return (
           <Card
             key={section.id}
             title={title}
             detail={counted(section.pieces.length, isPictureTool(toolOf(section)) ? 'picture' : 'puzzle')}
-            {...opening(section.id, proof?.sections[at])}
+            {...opening(section.id, proof?.sections[at], first?.page)}
           >
             {book.sections.length > 1 ? (
               <>

@@ -1,7 +1,6 @@
 import { mdiBookOpenPageVariantOutline, mdiPuzzleOutline, mdiSchoolOutline } from '@mdi/js';
 import { BOOK_DEFAULTS, bookKind } from '@puzzle-book/engine/book/book';
 import { PALETTES } from '@puzzle-book/engine/book/cover/design';
-import { NAMING } from '@puzzle-book/engine/book/options';
 import { startBook, STARTERS, type Starter } from '@puzzle-book/engine/book/starters';
 import { problemsOf } from '@puzzle-book/engine/tools/validation';
 import { loadPacks } from '@puzzle-book/engine/words/packs/pack';
@@ -10,9 +9,9 @@ import type { ScreenProps } from '../../routes';
 import { freshSeed } from '../../session/freshSeed';
 import { startDraft } from '../../session/startFrom';
 import { FRONTS } from '../../tools/registry';
-import { OptionFields } from '../../tools/shared/OptionFields';
 import { faultOf } from '../../tools/toolFront';
 import { Card, Heading, Hint } from '../../ui/Card';
+import { Field } from '../../ui/Field';
 import { Column, Fault, ReadingColumn } from '../../ui/layout';
 import { Header, Screen, Scroller } from '../../ui/Screen';
 import { useTask } from '../../ui/useTask';
@@ -50,11 +49,19 @@ export function NewBookScreen({ navigation, route }: ScreenProps<'NewBook'>) {
       <ReadingColumn>
         <Header title="Make a book" onBack={() => navigation.goBack()} />
         <Scroller>
-          <OptionFields
-            options={NAMING.filter(({ key }) => key !== 'subtitle')}
-            payload={book}
-            faultOf={(key) => faultOf(problems, key)}
-            onChange={(changes) => setBook({ ...book, ...changes })}
+          <Field
+            label="Title"
+            placeholder="Leave it empty for a ready-made one"
+            value={book.title}
+            fault={faultOf(problems, 'title')}
+            onChangeText={(title) => setBook({ ...book, title })}
+          />
+          <Field
+            label="Author"
+            placeholder="Your name or a pen name"
+            value={book.author}
+            fault={faultOf(problems, 'author')}
+            onChangeText={(author) => setBook({ ...book, author })}
           />
           <Column>
             <Heading>Start from</Heading>

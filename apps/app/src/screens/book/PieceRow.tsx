@@ -23,17 +23,18 @@ export function PieceRow({
   const isPicture = isPictureTool(toolOf(section));
   const name = placed?.label || `${isPicture ? 'Picture' : 'Puzzle'} ${place.at + 1}`;
   const title = piece.payload.title === section.template.title ? '' : piece.payload.title;
+  const details = [title && name, placed?.sheet.note, placed && `page ${placed.page}`]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <Row gap={0}>
       <Touch
-        label={`Show ${name}`}
+        label={`Show ${title || name}: ${details}`}
         onPress={() => placed && showPage(placed.page)}
         style={{ flex: 1, justifyContent: 'center', paddingVertical: 4 }}
       >
         <Text numberOfLines={1}>{title || name}</Text>
-        <Hint>
-          {[title && name, placed?.sheet.note, placed && `page ${placed.page}`].filter(Boolean).join(' · ')}
-        </Hint>
+        <Hint>{details}</Hint>
         <Fault>{placed?.state.is === 'faulty' ? placed.state.fault : undefined}</Fault>
       </Touch>
       <IconButton icon={mdiPencilOutline} label={`Edit ${name}`} onPress={() => editPiece(place)} />

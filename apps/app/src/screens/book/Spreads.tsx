@@ -4,7 +4,7 @@ import { clamp } from '@puzzle-book/engine/core/clamp';
 import { fitted } from '@puzzle-book/engine/page/framing';
 import type { Size } from '@puzzle-book/engine/page/model';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { ActivityIndicator, ScrollView } from 'react-native';
 import { Touch } from '../../ui/Button';
 import { Desk, Paper } from '../../ui/Desk';
 import { Column, Row } from '../../ui/layout';
@@ -21,7 +21,6 @@ const GAP = 12;
 const spreadOf = (page: number) => Math.floor(page / 2);
 
 interface ScrollProps {
-  session: BookPanelProps['session'];
   pages: BookPage[];
   room: Size;
   goal: { page: number };
@@ -29,7 +28,7 @@ interface ScrollProps {
   onOpen: (page: number) => void;
 }
 
-function Scroll({ session, pages, room, goal, onTurn, onOpen }: ScrollProps) {
+function Scroll({ pages, room, goal, onTurn, onOpen }: ScrollProps) {
   const scroller = useRef<ScrollerHandle>(null);
   const pitch = Math.floor(room.height);
   const count = spreadOf(pages.length) + 1;
@@ -78,9 +77,7 @@ function Scroll({ session, pages, room, goal, onTurn, onOpen }: ScrollProps) {
               <Touch key={number} label={`Open page ${number}`} onPress={() => onOpen(number)}>
                 <Paper page={pages[number - 1]} room={leaf} />
               </Touch>
-            ) : (
-              <View key={number} style={{ width: leaf.width }} />
-            ),
+            ) : null,
           )}
         </Row>
       ))}
@@ -111,7 +108,7 @@ export function Spreads({
         {(room) =>
           pages.length > 0 ? (
             <Scroll
-              {...{ session, pages, goal }}
+              {...{ pages, goal }}
               room={{ width: room.width, height: room.height }}
               onTurn={setTurnedTo}
               onOpen={setOpened}
@@ -125,7 +122,7 @@ export function Spreads({
           : 'No pages yet'}
       </Pager>
       {page ? (
-        <Zoomed page={page} title={`Page ${opened}`} onClose={() => setOpened(0)}>
+        <Zoomed page={page} title={session.project().name} onClose={() => setOpened(0)}>
           <Column
             gap={0}
             style={{ paddingHorizontal: 16, width: '100%', maxWidth: 640, alignSelf: 'center' }}
@@ -142,6 +139,14 @@ export function Spreads({
               />
             ))}
           </Column>
+          <Pager
+            index={opened - 1}
+            count={pages.length}
+            onTurn={(index) => {
+              setOpened(index + 1);
+              showPage(index + 1);
+            }}
+          >{`Page ${opened} of ${pages.length}`}</Pager>
         </Zoomed>
       ) : null}
     </>

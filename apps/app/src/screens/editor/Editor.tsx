@@ -125,7 +125,6 @@ export function Editor(props: EditorProps) {
             ))}
           </Notice>
         ))}
-        <PrintWarnings session={session} />
         <tab.Panel
           session={session}
           payload={payload}
@@ -133,6 +132,7 @@ export function Editor(props: EditorProps) {
           blocking={blocking}
           onImport={isPictureTool(tool) ? photoPicker.pick : listImport.pick}
         />
+        <PrintWarnings session={session} />
       </Scroller>
       <ActionBar
         task={actions.task}

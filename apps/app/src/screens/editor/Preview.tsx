@@ -64,7 +64,13 @@ export function Preview({ session, project, summary, promise, Stage, showsLastPa
       <Pager index={index} count={pages.length} onTurn={setWanted}>
         {summary ? `${place} · ${summary}` : promise}
       </Pager>
-      {zoomed ? <Zoomed page={page} title={place} onClose={() => setZoomed(false)} /> : null}
+      {zoomed ? (
+        <Zoomed page={page} title={project.name} onClose={() => setZoomed(false)}>
+          <Pager index={index} count={pages.length} onTurn={setWanted}>
+            {place}
+          </Pager>
+        </Zoomed>
+      ) : null}
     </Column>
   );
 }

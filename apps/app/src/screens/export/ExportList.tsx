@@ -24,7 +24,7 @@ export function ExportList({ records, onHandOver, onPrint, onDelete }: Props) {
   const card = useCardStyle();
   if (records.length === 0) return null;
   return (
-    <Labeled label="Earlier exports">
+    <Labeled label="Your exports">
       {records.map((record) => (
         <Row key={record.id} gap={0} style={[card, { paddingLeft: 12, paddingVertical: 6 }]}>
           <Column grow>

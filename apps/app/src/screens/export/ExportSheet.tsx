@@ -49,7 +49,7 @@ export function ExportSheet({ session, onClose, action, plan, children }: Props)
     library
       .listExports(session.project().id)
       .then(setRecords, (error: unknown) =>
-        setOutcome(`Earlier exports could not be read. ${messageOf(error)}`),
+        setOutcome(`Your exports could not be read. ${messageOf(error)}`),
       );
   }, [session]);
 

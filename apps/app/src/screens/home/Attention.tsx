@@ -1,9 +1,15 @@
+import { mdiTrashCanOutline } from '@mdi/js';
+import { chunks } from '@puzzle-book/engine/core/chunks';
+import type { DraftKey } from '@puzzle-book/engine/library/drafts';
 import { library } from '../../library';
 import type { Routes } from '../../routes';
-import { Button } from '../../ui/Button';
+import { Button, IconButton } from '../../ui/Button';
+import { Hint } from '../../ui/Card';
 import { useQuestion } from '../../ui/Dialog';
-import { Fault } from '../../ui/layout';
+import { Column, EvenRow, Fault, Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
+import { Text } from '../../ui/Text';
+import { RADIUS, TOUCH, usePalette } from '../../ui/theme';
 import { useTask } from '../../ui/useTask';
 import { when } from '../../ui/when';
 import { backUp } from '../settings/backUp';
@@ -11,37 +17,62 @@ import type { Shelves } from './useShelves';
 
 interface Props {
   shelves: Shelves;
+  columns: number;
   onOpen: (route: Routes['Editor']) => void;
   onChange: () => void;
 }
 
 /** Unsaved work to take up again, and projects that cannot be opened. */
-export function Attention({ shelves, onOpen, onChange }: Props) {
+export function Attention({ shelves, columns, onOpen, onChange }: Props) {
   const [dialog, ask] = useQuestion();
+  const { warningWash } = usePalette();
   const task = useTask();
-  const removal = (verb: string, what: string, remove: () => Promise<void>) => (
-    <Button
-      label={verb}
-      onPress={() =>
-        task.start(async () => {
-          const answer = await ask({
-            title: `${verb} ${what}?`,
-            message: 'This cannot be undone.',
-            answers: ['Cancel', verb],
-          });
-          if (answer === verb) await remove().then(onChange);
-        })
-      }
-    />
-  );
+  const removing = (verb: string, what: string, remove: () => Promise<void>) => ({
+    label: verb,
+    onPress: () =>
+      task.start(async () => {
+        const answer = await ask({
+          title: `${verb} ${what}?`,
+          message: 'This cannot be undone.',
+          answers: ['Cancel', verb],
+        });
+        if (answer === verb) await remove().then(onChange);
+      }),
+  });
+  const discarding = (key: DraftKey) =>
+    removing('Discard', 'the unsaved work', () => library.discardDraft(key));
 
   return (
     <>
-      {shelves.unsaved.drafts.map(({ key, project }) => (
-        <Notice key={key.id} message={`Unsaved work: “${project.name}” · ${when(project.updatedAt)}`}>
-          <Button label="Continue" onPress={() => onOpen({ id: project.id, draft: key.id })} />
-          {removal('Discard', 'the unsaved work', () => library.discardDraft(key))}
-        </Notice>
+      {chunks(shelves.unsaved.drafts, columns).map((drafts) => (
+        <EvenRow key={drafts[0].key.id} columns={columns}>
+          {drafts.map(({ key, project }) => (
+            <Row
+              key={key.id}
+              gap={4}
+              style={{
+                flexGrow: 1,
+                backgroundColor: warningWash,
+                borderRadius: RADIUS,
+                paddingLeft: 14,
+                paddingVertical: 8,
+              }}
+            >
+              <Column grow gap={0}>
+                <Text strong numberOfLines={1}>
+                  {project.name}
+                </Text>
+                <Hint>Unsaved · {when(project.updatedAt)}</Hint>
+              </Column>
+              <Button
+                label="Continue"
+                onPress={() => onOpen({ id: project.id, draft: key.id })}
+                style={{ minHeight: TOUCH, paddingHorizontal: 12 }}
+              />
+              <IconButton icon={mdiTrashCanOutline} {...discarding(key)} />
+            </Row>
+          ))}
+        </EvenRow>
       ))}
       {shelves.unsaved.unreadable.map(({ key, reason }) => (
         <Notice
@@ -49,12 +80,12 @@ export function Attention({ shelves, onOpen, onChange }: Props) {
           kind="error"
           message={`Some unsaved work cannot be opened, and is kept as it is. ${reason}`}
         >
-          {removal('Discard', 'the unsaved work', () => library.discardDraft(key))}
+          <Button {...discarding(key)} />
         </Notice>
       ))}
       {shelves.unreadable.map(({ id, reason }) => (
         <Notice key={id} kind="error" message={`A project cannot be opened, and is kept as it is. ${reason}`}>
-          {removal('Delete', 'this project', () => library.deleteProject(id))}
+          <Button {...removing('Delete', 'this project', () => library.deleteProject(id))} />
         </Notice>
       ))}
       {shelves.needsBackup ? (

@@ -1,16 +1,18 @@
 import { mdiClose, mdiCogOutline, mdiMagnify, mdiPlus } from '@mdi/js';
 import { bookKind } from '@puzzle-book/engine/book/book';
+import { chunks } from '@puzzle-book/engine/core/chunks';
+import { clamp } from '@puzzle-book/engine/core/clamp';
 import type { ProjectRow } from '@puzzle-book/engine/library/projects';
 import { withoutAccents } from '@puzzle-book/engine/words/spelling';
 import { useState } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, useWindowDimensions } from 'react-native';
 import type { Routes, ScreenProps } from '../../routes';
 import { FRONTS } from '../../tools/registry';
 import { Button, CENTERED_ROW, IconButton, Touch } from '../../ui/Button';
 import { Chip, ChipStrip } from '../../ui/Choice';
 import { Input } from '../../ui/Field';
 import { Icon } from '../../ui/Icon';
-import { Column, ReadingColumn, Row } from '../../ui/layout';
+import { Column, EvenRow, ReadingColumn, Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -27,6 +29,9 @@ const FILTERS = [
   { id: bookKind.id, name: 'Books' },
   ...FRONTS.map(({ tool }) => tool),
 ];
+
+const COLUMN_WIDTH = 390;
+const MOST_COLUMNS = 3;
 
 const searchable = (text: string) => withoutAccents(text).toLowerCase().trim();
 
@@ -50,6 +55,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const [menuRow, setMenuRow] = useState<ProjectRow>();
   const open = (route: Routes['Editor']) => navigation.navigate('Editor', route);
   const rows = shelves?.rows ?? [];
+  const columns = clamp(1, Math.floor(useWindowDimensions().width / COLUMN_WIDTH), MOST_COLUMNS);
   const sought = searchable(query ?? '');
   const shown = rows.filter(
     (row) => (!filter || row.tool === filter) && (!sought || searchable(row.name).includes(sought)),
@@ -78,13 +84,13 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           <Button label="Retry" onPress={refresh} />
         </Notice>
       ) : null}
-      {shelves ? <Attention shelves={shelves} onOpen={open} onChange={refresh} /> : null}
+      {shelves ? <Attention shelves={shelves} columns={columns} onOpen={open} onChange={refresh} /> : null}
     </Column>
   );
 
   return (
     <Screen>
-      <ReadingColumn>
+      <ReadingColumn maxWidth={MOST_COLUMNS * COLUMN_WIDTH}>
         <Row style={{ minHeight: 64, paddingLeft: 16, paddingRight: 4, paddingTop: 12 }}>
           <Text role="heading" size="display" style={{ flex: 1 }}>
             Projects
@@ -97,7 +103,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           <IconButton icon={mdiCogOutline} label="Settings" onPress={() => navigation.navigate('Settings')} />
         </Row>
         <FlatList
-          data={shown}
+          data={chunks(shown, columns)}
+          keyExtractor={([first]) => first.id}
+          windowSize={5}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 96, gap: 8 }}
           ListHeaderComponent={header}
@@ -109,7 +117,17 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
             ) : undefined
           }
           renderItem={({ item }) => (
-            <ProjectCard row={item} onOpen={() => open({ id: item.id })} onMenu={() => setMenuRow(item)} />
+            <EvenRow columns={columns}>
+              {item.map((row) => (
+                <ProjectCard
+                  key={row.id}
+                  row={row}
+                  large={columns === MOST_COLUMNS}
+                  onOpen={() => open({ id: row.id })}
+                  onMenu={() => setMenuRow(row)}
+                />
+              ))}
+            </EvenRow>
           )}
         />
         <Touch

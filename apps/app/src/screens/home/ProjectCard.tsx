@@ -11,8 +11,9 @@ import { PAGE_SHADOW } from '../../ui/theme';
 import { when } from '../../ui/when';
 
 const PAPER = { width: 52, height: 66 };
+const LARGE_PAPER = { width: 102, height: 132 };
 
-function Thumbnail({ path }: { path: string | null }) {
+function Thumbnail({ path, size }: { path: string | null; size: typeof PAPER }) {
   const [uri, setUri] = useState<string>();
   useEffect(() => {
     if (!path) return;
@@ -22,21 +23,20 @@ function Thumbnail({ path }: { path: string | null }) {
     return () => void lending.then((lent) => lent?.release());
   }, [path]);
   return (
-    <View aria-hidden style={[PAPER, { backgroundColor: '#FFFFFF', boxShadow: PAGE_SHADOW }]}>
-      {uri ? <Image source={{ uri }} resizeMode="contain" style={PAPER} /> : null}
+    <View aria-hidden style={[size, { backgroundColor: '#FFFFFF', boxShadow: PAGE_SHADOW }]}>
+      {uri ? <Image source={{ uri }} resizeMode="contain" style={size} /> : null}
     </View>
   );
 }
 
-export function ProjectCard({
-  row,
-  onOpen,
-  onMenu,
-}: {
+interface Props {
   row: ProjectRow;
+  large: boolean;
   onOpen: () => void;
   onMenu: () => void;
-}) {
+}
+
+export function ProjectCard({ row, large, onOpen, onMenu }: Props) {
   const details = `${kindOf(row).name} · ${when(row.updatedAt)}`;
   return (
     <Row gap={0} style={useCardStyle()}>
@@ -46,7 +46,7 @@ export function ProjectCard({
         onLongPress={onMenu}
         style={[CENTERED_ROW, { flex: 1, gap: 14, padding: 10 }]}
       >
-        <Thumbnail path={row.thumbnailUri} />
+        <Thumbnail path={row.thumbnailUri} size={large ? LARGE_PAPER : PAPER} />
         <Column grow gap={2}>
           <Text strong numberOfLines={2}>
             {row.name}

@@ -10,7 +10,7 @@ import { library } from '../../library';
 import { sendOut } from '../../sendOut';
 import { Button, Links } from '../../ui/Button';
 import { Card, Heading, Hint } from '../../ui/Card';
-import { Column, Fault, Row } from '../../ui/layout';
+import { Column, Fault } from '../../ui/layout';
 import { useShowMore } from '../../ui/useShowMore';
 import { useTask } from '../../ui/useTask';
 import { useFileImport } from '../editor/FileImport';

@@ -1,31 +1,11 @@
-import { svgPath } from '@puzzle-book/engine/export/svgPath';
-import { plateOf } from '@puzzle-book/engine/page/pictures';
 import { MOST_TOUCHES, type ColoringPayload } from '@puzzle-book/engine/tools/coloring/settings';
-import { inSource, touchOf } from '@puzzle-book/engine/tools/coloring/touchUp';
-import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
-import { create } from 'zustand';
 import { Button, Links } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
-import { Desk, Paper } from '../../ui/Desk';
-import { DragSurface } from '../../ui/DragSurface';
 import { Notice } from '../../ui/Notice';
 import { Slider } from '../../ui/Slider';
-import { usePalette } from '../../ui/theme';
-import type { PanelProps, StageProps, Tab } from '../toolFront';
-
-const PENS = {
-  rub: { name: 'Rub out', hint: 'Drag over the lines that you do not want.' },
-  draw: { name: 'Draw', hint: 'Draw a missing line. It is smoothed, and as thick as the others.' },
-  loop: { name: 'Loop the subject', hint: 'Draw round what you want to keep. The rest is dropped.' },
-};
-const PEN_IDS = Object.keys(PENS) as (keyof typeof PENS)[];
-/** A loop that spans less of the picture than this was a slip, and would drop everything. */
-const SMALLEST_LOOP = 0.1;
-
-/** The rubber's width is in hundredths of the picture's. */
-const usePen = create(() => ({ pen: PEN_IDS[0], rubber: 5 }));
+import type { PanelProps, Tab } from '../toolFront';
+import { PEN_IDS, PENS, usePen } from './pen';
+import { TouchUpStage } from './TouchUpStage';
 
 function TouchUpPanel({ session, payload: { art, touches, loop } }: PanelProps<ColoringPayload>) {
   const { pen, rubber } = usePen();
@@ -43,7 +23,7 @@ function TouchUpPanel({ session, payload: { art, touches, loop } }: PanelProps<C
         options={PEN_IDS}
         nameOf={(id) => PENS[id].name}
         value={pen}
-        onChange={(chosen) => usePen.setState({ pen: chosen })}
+        onChange={(chosen) => usePen.setState({ pen: chosen, isMoving: false })}
       />
       {pen === 'rub' ? (
         <Slider
@@ -64,75 +44,6 @@ function TouchUpPanel({ session, payload: { art, touches, loop } }: PanelProps<C
         ) : null}
       </Links>
     </>
-  );
-}
-
-function spans(gesture: number[], axis: number): number {
-  const places = gesture.filter((_, at) => at % 2 === axis);
-  return Math.max(...places) - Math.min(...places);
-}
-
-function TouchUpStage({ session, payload, page }: StageProps<ColoringPayload>) {
-  const { pen, rubber } = usePen();
-  const { accent } = usePalette();
-  const [gesture, setGesture] = useState<number[]>([]);
-  const plate = useMemo(() => plateOf(page), [page]);
-
-  function keep(points: number[]) {
-    if (pen === 'loop') {
-      if (Math.min(spans(points, 0), spans(points, 1)) > SMALLEST_LOOP)
-        session.set({ loop: inSource(payload, points) });
-    } else if (payload.touches.length < MOST_TOUCHES) {
-      session.set({ touches: [...payload.touches, touchOf(payload, pen, points, rubber / 200)] });
-    }
-  }
-
-  function start(fromX: number, fromY: number) {
-    if (!payload.art) return null;
-    let points: number[] = [];
-    const move = (x: number, y: number) =>
-      setGesture((points = [...points, ...[x, y].map((place) => Math.max(0, Math.min(1, place)))]));
-    move(fromX, fromY);
-    move(fromX, fromY);
-    return {
-      move,
-      end() {
-        setGesture([]);
-        keep(points);
-      },
-    };
-  }
-
-  return (
-    <Desk>
-      {(room) => (
-        <Paper page={plate} room={room}>
-          {(size) => (
-            <>
-              {gesture.length > 0 ? (
-                <View style={StyleSheet.absoluteFill}>
-                  <Svg {...size}>
-                    <Path
-                      d={svgPath({
-                        verbs: `M${'L'.repeat(gesture.length / 2 - 1)}`,
-                        points: gesture.map((place, at) => place * (at % 2 ? size.height : size.width)),
-                      })}
-                      fill="none"
-                      stroke={accent}
-                      strokeOpacity={pen === 'rub' ? 0.35 : 1}
-                      strokeWidth={pen === 'rub' ? (rubber / 100) * size.width : 2}
-                      strokeLinecap="round"
-                      strokeLinejoin="round"
-                    />
-                  </Svg>
-                </View>
-              ) : null}
-              <DragSurface label="The line art" size={size} onStart={start} />
-            </>
-          )}
-        </Paper>
-      )}
-    </Desk>
   );
 }
 

@@ -20,13 +20,13 @@ export function GridPanel({ session, payload }: PanelProps<CrosswordPayload>) {
         value={chosen}
         onChange={(size) => session.set(settingsFor(size))}
       />
+      <LanguageFields session={session} payload={payload} />
       <Toggle
         label="Longer search"
         hint="Takes ten times as long, and may fit a word or two more"
         value={payload.longSearch}
         onChange={(longSearch) => session.set({ longSearch })}
       />
-      <LanguageFields session={session} payload={payload} />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { mdiAutoFix, mdiCompare } from '@mdi/js';
+import { plateOf } from '@puzzle-book/engine/page/pictures';
 import { coloringTool } from '@puzzle-book/engine/tools/coloring/tool';
 import { FILTERS, RANGES, UNADJUSTED, type PhotoPayload } from '@puzzle-book/engine/tools/photo/settings';
 import { enhancement } from '@puzzle-book/engine/tools/photo/tone';
@@ -14,7 +15,7 @@ import { Icon } from '../../ui/Icon';
 import { Fault, Row } from '../../ui/layout';
 import { Slider } from '../../ui/Slider';
 import { Text } from '../../ui/Text';
-import { usePalette } from '../../ui/theme';
+import { useIsWide, usePalette } from '../../ui/theme';
 import { useTask } from '../../ui/useTask';
 import { sliding } from '../pictures/sliding';
 import type { PanelProps, StageProps, Tab } from '../toolFront';
@@ -82,9 +83,12 @@ function AdjustStage({ session, payload, page }: StageProps<PhotoPayload>) {
       }).pages[0],
     [session, payload, comparing],
   );
+  // A phone has no room to spare for the paper round the photo.
+  const wide = useIsWide();
+  const shown = useMemo(() => (wide ? original || page : plateOf(original || page)), [wide, original, page]);
   return (
     <>
-      <Desk>{(room) => <Paper page={original || page} room={room} />}</Desk>
+      <Desk>{(room) => <Paper page={shown} room={room} />}</Desk>
       <Touch
         label="Hold to compare"
         onPressIn={() => setComparing(true)}

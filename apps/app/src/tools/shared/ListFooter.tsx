@@ -5,7 +5,8 @@ import { useState } from 'react';
 import type { Session } from '../../session/session';
 import { useStartFrom } from '../../session/startFrom';
 import { Button, Links } from '../../ui/Button';
-import { Fault } from '../../ui/layout';
+import { Chip, ChipRow } from '../../ui/Choice';
+import { Fault, Labeled } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useTask } from '../../ui/useTask';
 import { faultOf } from '../toolFront';
@@ -52,15 +53,21 @@ export function ListFooter({ session, problems, field, help, onImport }: Props) 
         <Button kind="link" label="Pick a theme" onPress={() => setPicking(true)} />
         <Button kind="link" label="Import a file" onPress={onImport} />
         {length > 0 ? <Button kind="link" label="Clear all" onPress={() => setEntries(session, [])} /> : null}
-        {(length > 0 ? others : []).map((to) => (
-          <Button
-            key={to.id}
-            kind="link"
-            label={`Make a ${to.name.toLowerCase()} from these words`}
-            onPress={() => task.start(() => carryTo(to))}
-          />
-        ))}
       </Links>
+      {length > 0 ? (
+        <Labeled label="Make another puzzle from these words">
+          <ChipRow>
+            {others.map((to) => (
+              <Chip
+                key={to.id}
+                text={to.name}
+                label={`Make a ${to.name.toLowerCase()} from these words`}
+                onPress={() => task.start(() => carryTo(to))}
+              />
+            ))}
+          </ChipRow>
+        </Labeled>
+      ) : null}
       <Fault>{task.fault}</Fault>
       {picking ? (
         <ThemePicker

@@ -4,8 +4,11 @@ import { Chip, ChipRow, Choice, Toggle } from '../../ui/Choice';
 import { Field, Input } from '../../ui/Field';
 import { Column, Fault, Labeled } from '../../ui/layout';
 import { Stepper } from '../../ui/Stepper';
+import { useSamples } from './useSamples';
 
 interface FieldProps {
+  /** The option's key. */
+  name: string;
   label: string;
   hint?: string;
   form: Form;
@@ -23,8 +26,9 @@ function rangeFault(form: Form, number: number): string | undefined {
   }
 }
 
-function OptionField({ form, value, fault, onChange, ...texts }: FieldProps) {
+function OptionField({ name, form, value, fault, onChange, ...texts }: FieldProps) {
   const { label } = texts;
+  const sampleOf = useSamples(name, form.kind === 'choice' ? form.values : []);
   switch (form.kind) {
     case 'choice':
       return (
@@ -32,6 +36,7 @@ function OptionField({ form, value, fault, onChange, ...texts }: FieldProps) {
           {...texts}
           options={form.values}
           nameOf={form.nameOf}
+          sampleOf={sampleOf}
           value={value as string}
           onChange={onChange}
         />
@@ -105,6 +110,7 @@ export function OptionFields<Payload>({ options, payload, faultOf, onChange }: P
   return options.map(({ key, label, hint, form, get, set }) => (
     <OptionField
       key={key}
+      name={key}
       {...{ label, hint, form }}
       value={get(payload)}
       fault={faultOf?.(key)}

@@ -1,31 +1,16 @@
-import { FAMILIES, FAMILY_IDS } from '@puzzle-book/engine/page/families';
-import { THEME_IDS, THEMES } from '@puzzle-book/engine/page/themes';
+import { LOOK_OPTIONS } from '@puzzle-book/engine/tools/options';
 import type { BasePayload } from '@puzzle-book/engine/tools/tool';
 import { Hint } from '../../ui/Card';
-import { Choice, Toggle } from '../../ui/Choice';
+import { Toggle } from '../../ui/Choice';
 import { Field } from '../../ui/Field';
 import { faultOf, setterOf, type PanelProps, type Tab } from '../toolFront';
+import { OptionFields } from './OptionFields';
+
+const LETTERING = LOOK_OPTIONS.filter(({ key }) => key === 'theme' || key === 'font');
 
 export function Lettering({ session, payload }: Pick<PanelProps<BasePayload>, 'session' | 'payload'>) {
   if (session.isInBook) return <Hint>The theme and the font are the book’s.</Hint>;
-  return (
-    <>
-      <Choice
-        label="Theme"
-        options={THEME_IDS}
-        nameOf={(id) => THEMES[id].name}
-        value={payload.theme}
-        onChange={(theme) => session.set({ theme })}
-      />
-      <Choice
-        label="Font"
-        options={[null, ...FAMILY_IDS]}
-        nameOf={(id) => (id ? FAMILIES[id].name : 'Match the theme')}
-        value={payload.font}
-        onChange={(font) => session.set({ font })}
-      />
-    </>
-  );
+  return <OptionFields<BasePayload> options={LETTERING} payload={payload} onChange={session.set} />;
 }
 
 function StylePanel<Payload extends BasePayload>({ session, payload, problems }: PanelProps<Payload>) {

@@ -36,7 +36,11 @@ export function ThemePicker({ several, onPick, onClose }: Props) {
   const { value: packs = [], fault } = useLoaded(loadPacks);
   const { ink } = usePalette();
   const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState('all');
+  const [chosenFilter, setFilter] = useState<string>();
+  // So that themes chosen by number for a children's book are for children.
+  const audiences = new Set(packs.filter(({ id }) => several?.used.has(id)).map(({ audience }) => audience));
+  const filter =
+    chosenFilter ?? (audiences.size === 1 && audiences.has('children') && !query ? 'children' : 'all');
   const [chosen, setChosen] = useState<Pack[]>([]);
   const found = searchPacks(packs, query).filter((pack) =>
     ['all', pack.category, pack.audience].includes(filter),

@@ -83,7 +83,7 @@ function sheetOf(payload: CryptogramPayload, sentence: string, at: number, style
     instructions: '',
     wide: true,
     puzzle: panelBlock(
-      { least: Math.max(8, style.smallestType), most: TYPE_SIZES[payload.perPage - 1], linesAt },
+      { least: Math.max(8, style.smallestType), most: TYPE_SIZES[payload.perPage - 1], spread: 0.9, linesAt },
       style,
     ),
     answer: panelBlock(

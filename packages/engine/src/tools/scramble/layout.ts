@@ -67,6 +67,7 @@ export const scrambleBlock = (rows: Row[], givesFirst: boolean, style: Style): B
     {
       ...SIZES,
       least: Math.max(SIZES.least, style.smallestType),
+      spread: 1.1,
       linesAt: (size, width) => linesOf(rows, size, width, givesFirst, style),
     },
     style,
