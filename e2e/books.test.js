@@ -79,6 +79,15 @@ test('from an empty Home to 100 large-print puzzles and their cover, in four tap
   await expectReady(app);
 });
 
+test('the pages follow a setting that is changed just after the cover', async ({ app }) => {
+  await app.startBook('Mixed activity book');
+  await expectReady(app);
+  await app.choose('Cover', 'Band', 'Plum');
+  await app.choose('Setup', '8×10 in');
+  await app.choose('Cover', 'Tiles');
+  expectPrintable(await app.exportBook(), { width: 8, height: 10, gutter: 0.375 });
+});
+
 test('92 large-print word searches from one CSV make 120 pages', async ({ app }) => {
   await app.startBook('Empty book');
   await addSection(app, 'Word Search');

@@ -2,7 +2,7 @@
 import { bookKind, type Book } from '@puzzle-book/engine/book/book';
 import type { Finding } from '@puzzle-book/engine/book/findings';
 import { fillBook, waitingCount, withMade } from '@puzzle-book/engine/book/pieces';
-import { preflight, proofOf, type Proof } from '@puzzle-book/engine/book/proof';
+import { hasSameInterior, preflight, proofOf, type Proof } from '@puzzle-book/engine/book/proof';
 import { Cancelled, messageOf } from '@puzzle-book/engine/core/errors';
 import { runJob } from '@puzzle-book/engine/core/job';
 import { remembered } from '@puzzle-book/engine/core/remembered';
@@ -37,6 +37,8 @@ function createWorkshop(session: BookSession) {
   let active = false;
   let joining = false;
   let stale = true;
+  /** Kept while only the cover or the price changes. */
+  let interior: Proof | undefined;
 
   /** One run of `work` at a time. When it ends, whatever has come up meanwhile is started. */
   function inLane(lane: keyof typeof lanes, work: (signal: { aborted: boolean }) => Promise<unknown>) {
@@ -67,6 +69,7 @@ function createWorkshop(session: BookSession) {
     } finally {
       // A piece that failed changes nothing in the book, but does in its proof.
       stale = true;
+      interior = undefined;
       if (active) join();
     }
   }
@@ -75,9 +78,10 @@ function createWorkshop(session: BookSession) {
     stale = false;
     const proved = book();
     await session.fetchPhotos(bookKind.photos?.(proved, true) ?? []);
-    const proof = await runJob(proofOf(proved, session.fonts, painter.has), { scheduler, signal });
+    const proof = await runJob(proofOf(proved, session.fonts, painter.has, interior), { scheduler, signal });
     store.setState({ proof });
     if (lanes.making) return;
+    if (!stale) interior = proof;
     // The page shows before it is checked.
     await scheduler.rest();
     const untilChanged = {
@@ -106,6 +110,7 @@ function createWorkshop(session: BookSession) {
   session.store.subscribe(({ history }, before) => {
     if (history.present.payload === before.history.present.payload) return;
     stale = true;
+    if (!hasSameInterior(history.present.payload, before.history.present.payload)) interior = undefined;
     if (!joining) stop('making');
     wake();
   });

@@ -17,10 +17,22 @@ export interface Proof extends Interior {
   coverLacksPhoto: boolean;
 }
 
+const OUTER_SETTINGS: (keyof Book)[] = ['cover', 'market', 'price'];
+
+export const hasSameInterior = (one: Book, other: Book): boolean =>
+  (Object.keys(one) as (keyof Book)[]).every(
+    (key) => one[key] === other[key] || OUTER_SETTINGS.includes(key),
+  );
+
 /** A text that cannot be printed is left out. Its fault shows at its field, and stops a save. */
-export function* proofOf(typed: Book, fonts: Fonts, hasPhoto: HasPhoto = () => true): Job<Proof> {
+export function* proofOf(
+  typed: Book,
+  fonts: Fonts,
+  hasPhoto: HasPhoto = () => true,
+  laidOut?: Interior,
+): Job<Proof> {
   const book = withoutFaultyTexts(bookKind, typed);
-  const interior = yield* layOutInterior(book, fonts, hasPhoto);
+  const interior = laidOut ?? (yield* layOutInterior(book, fonts, hasPhoto));
   const coverLacksPhoto = book.cover.picture !== null && !hasPhoto(book.cover.picture.sourceUri);
   const design = coverLacksPhoto ? { ...book.cover, picture: null } : book.cover;
   return { ...interior, coverLacksPhoto, cover: layOutCover({ ...book, cover: design }, interior, fonts) };

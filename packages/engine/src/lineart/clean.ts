@@ -73,9 +73,9 @@ export function* cleanArt(raster: Raster, detail: Detail, threshold: number): Jo
   yield* step(addDetailLines(ink, evidence, strictness), 15, 20);
   yield 0.8;
   bridgeGaps(ink, raster, BRIDGE);
-  for (const done of [0.83, 0.86]) {
-    yield done;
-    pruneSpurs(openCrampedCells(ink, raster, CRAYON, heights), width, SPUR);
+  for (const part of [27, 28]) {
+    yield part / 33;
+    pruneSpurs(yield* step(openCrampedCells(ink, raster, CRAYON, heights), part, 33), width, SPUR);
   }
   yield 0.88;
   dropHooks(dropRungs(ink, width, RUNG, heights, FAINT_RUNG * strictness), width, HOOK, HOOK_NEAR);

@@ -20,7 +20,7 @@ import {
   type Plane,
   type Raster,
 } from './plane';
-import { pruneSpurs, thin } from './skeleton';
+import { pruneSpurs, thinning } from './skeleton';
 import { strokesOf } from './strokes';
 
 /** All lengths here are pixels at this size. */
@@ -106,6 +106,7 @@ function* partSolids(lines: Mask, ink: Mask, extent: Extent): Job<Mask> {
   yield 0.5;
   const cores = maskAbove(depths, depth, extent);
   const solid = cores.includes(1) ? maskBelow(distancesFrom(cores, 1, extent), depth + 1.5, extent) : cores;
+  yield 0.7;
   paint(
     solid,
     pixelsOf(solid).filter((pixel) => !ink[pixel]),
@@ -144,12 +145,12 @@ export function* drawingArt(raster: Raster, detail: Detail, threshold: number): 
       paint(ink, mark, 0);
   }
   yield 0.75;
-  const lines = thin(ink.slice(), width);
+  const lines = yield* step(thinning(ink.slice(), width), 30, 40);
   yield 0.78;
-  openCrampedCells(lines, raster, cell, darkness);
-  yield 0.785;
-  pruneSpurs(lines, width, spur);
+  yield* step(openCrampedCells(lines, raster, cell, darkness), 78, 100);
   yield 0.79;
+  pruneSpurs(lines, width, spur);
+  yield 0.795;
   bridgeGaps(lines, raster, BRIDGE);
   yield 0.8;
   const solid = yield* step(partSolids(lines, ink, raster), 8, 10);

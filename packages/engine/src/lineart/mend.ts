@@ -1,4 +1,5 @@
 // Makes a net of thin lines fit to color: gaps closed, and no cell too small for a crayon.
+import type { Job } from '../core/job';
 import { distancesFrom, meanOver, ringOf, type Extent, type Mask, type Plane } from './plane';
 import { branchesOf, erase, thin, type Branch } from './skeleton';
 
@@ -72,9 +73,10 @@ function crampedCells(mask: Mask, extent: Extent, radius: number): Int32Array {
 }
 
 /** Opens each cramped cell into a neighbor, by taking away the faintest of its longer sides. */
-export function openCrampedCells(mask: Mask, extent: Extent, radius: number, strengths: Plane): Mask {
+export function* openCrampedCells(mask: Mask, extent: Extent, radius: number, strengths: Plane): Job<Mask> {
   const { width } = extent;
   const cells = crampedCells(mask, extent, radius);
+  yield 0.5;
   const sidesOf = new Map<number, Branch[]>();
   for (const branch of branchesOf(mask, width)) {
     const middle = branch.pixels[branch.pixels.length >> 1];
@@ -91,6 +93,7 @@ export function openCrampedCells(mask: Mask, extent: Extent, radius: number, str
     erase(mask, faintest);
     erased.add(faintest);
   }
+  yield 0.8;
   return thin(mask, width);
 }
 

@@ -1,4 +1,5 @@
 // Ink as lines one pixel wide, and those as paths.
+import { finish, type Job } from '../core/job';
 import { paint, pixelsOf, ringOf, type Mask } from './plane';
 
 /** By the eight neighbors, as bits: whether a pixel can go without cutting a line or shortening one. */
@@ -10,7 +11,7 @@ const REMOVABLE = Uint8Array.from({ length: 256 }, (_, ring) => {
 });
 
 /** Peels one side at a time, so that what is left lies in the middle. */
-export function thin(mask: Mask, width: number): Mask {
+export function* thinning(mask: Mask, width: number): Job<Mask> {
   const ring = ringOf(width);
   const removable = (pixel: number) => {
     let around = 0;
@@ -24,6 +25,7 @@ export function thin(mask: Mask, width: number): Mask {
   const listedFor = new Uint16Array(mask.length);
   for (const pixel of rim) listedFor[pixel] = 1;
   for (let round = 1; rim.length > 0; round++) {
+    yield 1 - 1 / round;
     const next: number[] = [];
     for (const outward of [-width, width, -1, 1]) {
       // Judged all at once, or a line two pixels thick would be eaten from its end.
@@ -45,6 +47,8 @@ export function thin(mask: Mask, width: number): Mask {
   }
   return mask;
 }
+
+export const thin = (mask: Mask, width: number): Mask => finish(thinning(mask, width));
 
 /** A run of pixels between two ends or junctions. A loop ends on the pixel where it starts. */
 export interface Branch {
