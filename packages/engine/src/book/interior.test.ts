@@ -26,6 +26,13 @@ test.each(STARTERS.filter(({ sections }) => sections.some(([, count]) => count >
   },
 );
 
+test.each([1, 2, 3, 4, 5, 6])('no word of a pack is reported as left out, with seed %i', (seed) => {
+  const starter = STARTERS.find(({ id }) => id === 'activity');
+  const { findings, pieces } = proved(startBook(starter, { author: 'A. Writer', seed }, PACKS));
+  expect(findings.map(told)).toEqual([]);
+  expect(pieces.flatMap(({ tool, payload }) => tool.verify(payload, 'stored'))).toEqual([]);
+});
+
 test('each puzzle names the page of its answer, and each answer the page of its puzzle', () => {
   for (const { label, page, answerPage } of mixed.pieces) {
     expect(textOf(mixed.pages[page - 1]).toLowerCase()).toContain(`${label.toLowerCase()}`);

@@ -9,6 +9,7 @@ import { toolOf } from '../tools/registry';
 import type { BasePayload, Lens, Tool } from '../tools/tool';
 import { problemsOf, type Problem } from '../tools/validation';
 import { isWordTool, type WordPayload } from '../tools/wordTool';
+import { gridSpelling } from '../words/spelling';
 import type { Book } from './book';
 
 export type State = { is: 'made' } | { is: 'waiting' } | { is: 'faulty'; fault: string; entry?: number };
@@ -107,6 +108,17 @@ function* makeUnlike(
   }
 }
 
+/** For a piece from a pack: nobody chose its words, so one that found no place is not missed. */
+function withoutUnplaced(made: BasePayload, tool: Tool): BasePayload {
+  const payload = made as WordPayload;
+  if (!isWordTool(tool) || payload.unplaced.length === 0) return made;
+  const placed = tool
+    .entriesOf(payload)
+    .filter(({ word }) => !payload.unplaced.includes(gridSpelling(word, payload)));
+  const shorter = { ...payload, ...tool.withEntries(placed), unplaced: [] };
+  return stateOf(shorter, tool) === MADE ? shorter : made;
+}
+
 /** The book with what has been made of its pieces so far. It may have been edited since that began. */
 export function withMade(book: Book): Book {
   const sections = book.sections.map((section) =>
@@ -126,7 +138,7 @@ export function withMade(book: Book): Book {
 /** Makes each piece that waits. One that cannot be made becomes faulty, and the others go on. */
 export function* fillBook(book: Book, studio: Studio = {}, onMade?: () => void): Job<Book> {
   const all = book.sections.flatMap((section) =>
-    section.pieces.map(({ payload }) => ({ payload, tool: toolOf(section) })),
+    section.pieces.map((piece) => ({ ...piece, tool: toolOf(section) })),
   );
   const waiting = all.filter(({ payload, tool }) => isWaiting(payload, tool));
   if (waiting.length === 0) return book;
@@ -135,11 +147,12 @@ export function* fillBook(book: Book, studio: Studio = {}, onMade?: () => void):
     if (!isWaiting(payload, tool)) taken.add(signatureOf(payload, tool));
     yield 0;
   }
-  for (const [at, { payload, tool }] of waiting.entries()) {
+  for (const [at, { payload, pack, tool }] of waiting.entries()) {
     yield at / waiting.length;
     if (stateOf(payload, tool) !== WAITING) continue;
     try {
-      const made = yield* step(makeUnlike(payload, tool, taken, studio), at, waiting.length);
+      const whole = yield* step(makeUnlike(payload, tool, taken, studio), at, waiting.length);
+      const made = pack ? withoutUnplaced(whole, tool) : whole;
       taken.add(signatureOf(made, tool));
       states.set(made, MADE);
       madeFrom.set(payload, made);
