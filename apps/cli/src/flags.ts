@@ -49,7 +49,7 @@ const parser =
     }
   };
 
-export const choice = (flags: string, about: string, values: readonly (string | number)[]): Option =>
+const choice = (flags: string, about: string, values: readonly (string | number)[]): Option =>
   new Option(flags, `${about}: ${values.join(', ')}`).argParser(parser(among(values)));
 
 export const numberFrom = (least: number, most: number, kind: 'whole number' | 'number' = 'whole number') =>

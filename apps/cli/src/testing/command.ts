@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { afterEach, beforeEach } from 'vitest';
 
 export const ROOT = join(import.meta.dirname, '../../../..');
-export const COMMAND = join(ROOT, 'dist/puzzle-book.js');
+const COMMAND = join(ROOT, 'dist/puzzle-book.js');
 let folder;
 export const at = (name = '') => join(folder, name);
 export const run = (line, ...more) =>

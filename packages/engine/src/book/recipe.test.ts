@@ -12,6 +12,14 @@ test('only four keys are needed, and JSON reads as YAML does', async () => {
   expect(await read(JSON.stringify(json, null, '\t'))).toEqual(book);
 });
 
+test.each([
+  [' ', '\u00a0'],
+  ['\n', '\r'],
+])('a recipe reads the same with %j as %j', async (plain, other) => {
+  const recipe = `title: Test\nauthor: Writer\npage: 6x9\n${SUDOKU}    count: 3`;
+  expect(await read(recipe.replaceAll(plain, other))).toEqual(await read(recipe));
+});
+
 test('values are read as people write them', async () => {
   const book = await read(
     'title: 1984\nauthor: No\npage: 6 × 9\nlargePrint: Yes\nsections:\n  - tool: WordSearch\n    packs: Coffee & Tea\n    directions: [horizontal, backwards]\n    lowerCase: on',

@@ -38,8 +38,12 @@ export function readSettings(text: string): Settings {
   if (text.length > LONGEST_RECIPE)
     throw new UserError(`A recipe may have up to ${LONGEST_RECIPE} characters.`);
   const lineCounter = new LineCounter();
+  // A recipe that is copied from a web page has no-break spaces.
+  const spaced = text
+    .replace(/\r\n?/g, '\n')
+    .replace(/(^|[:-])[ \u00a0]+/gm, (gap) => gap.replaceAll('\u00a0', ' '));
   // In the failsafe schema every value is a text, so a title such as 1984 or No stays one.
-  const document = parseDocument(text, { schema: 'failsafe', lineCounter, prettyErrors: false });
+  const document = parseDocument(spaced, { schema: 'failsafe', lineCounter, prettyErrors: false });
   const lineAt = (offset = 0) => `line ${Math.max(1, lineCounter.linePos(offset).line)}`;
   const [broken] = document.errors;
   if (broken) {

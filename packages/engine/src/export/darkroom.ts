@@ -1,17 +1,17 @@
 // Photos as pixels. Only the photo last used is kept decoded.
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 import { UserError } from '../core/errors';
-import { framedSize, UNFRAMED, type FramedPhoto } from '../page/framing';
+import { framedSize, scaling, UNFRAMED, type FramedPhoto } from '../page/framing';
 import type { PictureItem, Size } from '../page/model';
 import { MISSING_PHOTO } from '../page/pictures';
 import type { Negatives } from './negatives';
 import { sharpened } from './sharpen';
-import { framedImage, lend, openImage, pixelsIn, sizeOf, type Graphics } from './skia';
+import { drawPlaced, framedImage, lend, openImage, pixelsIn, sizeOf, type Graphics } from './skia';
 
 interface Darkroom {
   pixelsOf: (photo: FramedPhoto, size: Size) => Uint8Array;
-  /** At the canvas's origin, pixel for pixel. */
-  draw: (canvas: SkCanvas, item: PictureItem, size: Size) => void;
+  /** At the canvas's origin. It is made with `size` pixels, and stretched if it is `shownAt` another size. */
+  draw: (canvas: SkCanvas, item: PictureItem, size: Size, shownAt?: Size) => void;
   forget: (uri: string) => void;
 }
 
@@ -66,15 +66,16 @@ export function createDarkroom(graphics: Graphics, fileOf: Negatives['fileOf']):
       if (decoded?.uri === uri) dropDecoded();
     },
     pixelsOf: (photo, size) => lend(framed(photo, size), pixelsIn),
-    draw(canvas, { photo, tone, sharpen }, size) {
+    draw(canvas, { photo, tone, sharpen }, size, shownAt = size) {
       const made = printOf(photo, size);
+      const placing = scaling(shownAt.width, shownAt.height);
       lend(skia.Paint(), (paint) => {
         if (tone) lend(skia.ColorFilter.MakeMatrix(tone), (filter) => paint.setColorFilter(filter));
-        canvas.drawImage(made.plain, 0, 0, paint);
+        drawPlaced(canvas, made.plain, placing, paint);
         if (sharpen === 0) return;
         paint.setAlphaf(sharpen / 100);
         made.sharp ??= sharpened(graphics, made.plain, size.width / framedSize(photo).width);
-        canvas.drawImage(made.sharp, 0, 0, paint);
+        drawPlaced(canvas, made.sharp, placing, paint);
       });
       if (size.width * size.height > LARGEST_PRINT_KEPT) dropPrint();
     },

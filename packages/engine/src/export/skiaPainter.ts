@@ -1,7 +1,7 @@
 import type { SkCanvas, SkImage, SkTypeface } from '@shopify/react-native-skia';
 import { pixelsAt, POINTS_PER_INCH, PRINT_DPI } from '../core/units';
 import type { Face } from '../page/fonts';
-import { inWholePixels, scaledBy } from '../page/framing';
+import { fitted, inWholePixels, scaledBy } from '../page/framing';
 import {
   COORDINATES_OF_VERB,
   walkAsDrawn,
@@ -114,7 +114,11 @@ export function createSkiaPainter(graphics: Graphics) {
         const span = (from: number, length: number, scale: number) =>
           Math.round((from + length) * scale) - Math.round(from * scale);
         const pixels = { width: span(x, item.width, across), height: span(y, item.height, down) };
-        paintImageItem(canvas, item, inWholePixels(pixels));
+        const overflow = Math.max(pixels.width / width, pixels.height / height);
+        // Seen up close, most of a photo is out of view, and all of it at that size would not fit in memory.
+        if (item.kind === 'picture' && overflow > 1.1)
+          darkroom.draw(canvas, item, inWholePixels(fitted(item, { width, height })), pixels);
+        else paintImageItem(canvas, item, inWholePixels(pixels));
       }
       canvas.restore();
     });

@@ -14,7 +14,7 @@ export class TooNew extends UserError {
   }
 }
 
-export class Damaged extends UserError {
+class Damaged extends UserError {
   constructor(cause: string) {
     super(`It is damaged, or is not a project file (${cause}).`);
   }

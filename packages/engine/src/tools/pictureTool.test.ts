@@ -8,7 +8,7 @@ import { encodeRecord } from '../library/format';
 import { decodeProject, newProject } from '../library/project';
 import { rasterOf } from '../lineart/testing/shapes';
 import { FAMILY_IDS } from '../page/families';
-import { walk } from '../page/model';
+import { group, walk } from '../page/model';
 import { plateOf } from '../page/pictures';
 import { DEFAULT_PAGE_SETUP } from '../page/setup';
 import { fonts } from '../page/testing/fonts';
@@ -237,4 +237,16 @@ test.each(STYLE_IDS)('a blank photo in the %s style gets a message, and no page'
 test('damaged lines are not printed', () => {
   const payload = { ...coloringTool.defaults, ...COFFEE, art: { width: 9, height: 9, packed: '!' } };
   expect(() => pagesFor(coloringTool, payload)).toThrow('damaged');
+});
+
+test('a close-up of a photo is painted, though the whole at that size could not be', () => {
+  const plate = plateOf(pagesFor(photoTool, make(photoTool, {}))[0]);
+  const middle = {
+    width: 1,
+    height: 1,
+    draw: () => [group(-plate.width / 2, -plate.height * 0.4, plate.draw())],
+  };
+  const pixels = lend(painter.imageOf(middle, { width: 400, height: 400 }), (image) => image.readPixels());
+  const expected = look(photoTool, make(photoTool, {})).at(0.5, 0.4);
+  expect([...pixels.slice(0, 3)]).toEqual(expected.map((value) => expect.closeTo(value, -1.5)));
 });

@@ -3,7 +3,7 @@ import { gridSpelling, wordFault, type Spelling } from '../words/spelling';
 import { textProblems, type Problem } from './validation';
 
 const SHORTEST_WORD = 2;
-export const LONGEST_CLUE = 120;
+const LONGEST_CLUE = 120;
 
 /** Editors take a list this long, so that the user can choose what to leave out. */
 export const MOST_WORDS_HELD = 300;

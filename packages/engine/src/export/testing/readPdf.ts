@@ -20,7 +20,7 @@ export function readPdf(path) {
 }
 
 /** How dark each square of `side` pixels is, from 0 to 1. */
-export function inkMap(
+function inkMap(
   { width, height, data },
   side,
   columns = Math.floor(width / side),
