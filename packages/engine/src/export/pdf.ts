@@ -1,6 +1,6 @@
 import { strToU8 } from 'fflate';
 import { PDFDocument } from 'pdfkit';
-import { wait, type Job } from '../core/job';
+import { step, wait, type Job } from '../core/job';
 import type { Face } from '../page/fonts';
 import type { ImageItem, Page } from '../page/model';
 import { encodeImage, type Painter } from './painter';
@@ -9,6 +9,7 @@ import { concatenated, type Sink } from '../core/sink';
 
 /** pdfkit emits a chunk for each line, and a phone pays for each write. */
 const CHUNKS_PER_WRITE = 500;
+const STREAM_LENGTH = 2 ** 16;
 
 function embed(document: PDFDocument, face: Face): PdfFont & { reference: unknown } {
   const font = document.font(face.font)._font;
@@ -45,6 +46,23 @@ function* embedImage(document: PDFDocument, item: ImageItem, painter?: Painter):
   return stencil;
 }
 
+/** A stream is compressed in one step, which for all of a cover takes seconds on a phone. So a page may have several. */
+function* writeContent(document: PDFDocument, content: string): Job<void> {
+  const { page } = document;
+  for (let from = 0, to; from < content.length; from = to) {
+    to = content.indexOf('\n', from + STREAM_LENGTH) + 1 || content.length;
+    const bytes = strToU8(content.slice(from, to));
+    if (from === 0) {
+      page.write(bytes);
+      continue;
+    }
+    yield from / content.length;
+    const stream = document.ref({});
+    stream.end(bytes);
+    page.dictionary.data.Contents = [page.dictionary.data.Contents, stream].flat();
+  }
+}
+
 export function* writePdf(pages: readonly Page[], sink: Sink, painter?: Painter): Job<void> {
   const document = new PDFDocument({ autoFirstPage: false, font: null });
   // No author, dates or program name: the file says nothing of the user, and KDP wants no metadata.
@@ -65,15 +83,13 @@ export function* writePdf(pages: readonly Page[], sink: Sink, painter?: Painter)
   for (const [index, page] of pages.entries()) {
     document.addPage({ size: [page.width, page.height], margin: 0 });
     const images: ImageItem[] = [];
-    document.page.write(strToU8(pdfContent(page.draw(), fontOf, (image) => `I${images.push(image) - 1}`)));
+    const content = pdfContent(page.draw(), fontOf, (image) => `I${images.push(image) - 1}`);
+    yield* step(writeContent(document, content), index, pages.length + 1);
     for (const [at, image] of images.entries())
       document.page.xobjects[`I${at}`] = yield* embedImage(document, image, painter);
     if (chunks.length >= CHUNKS_PER_WRITE) yield* wait(sink(concatenated(chunks.splice(0))));
     yield (index + 1) / (pages.length + 1);
   }
-  // Compressing the last page and cutting the fonts down are each a long step.
-  document.flushPages();
-  yield 1;
   document.end();
   yield* wait(ended);
   yield* wait(sink(concatenated(chunks)));

@@ -17,6 +17,7 @@ declare module 'pdfkit' {
     page: {
       fonts: Record<string, unknown>;
       xobjects: Record<string, unknown>;
+      dictionary: { data: { Contents: unknown } };
       write: (content: Uint8Array) => void;
     };
     font(font: Font): this;
@@ -25,7 +26,6 @@ declare module 'pdfkit' {
     addPage(options: { size: [number, number]; margin: number }): this;
     on(event: 'data', listener: (chunk: Uint8Array) => void): this;
     on(event: 'end', listener: () => void): this;
-    flushPages(): void;
     end(): void;
   }
 }
