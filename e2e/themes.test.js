@@ -45,6 +45,9 @@ test('a fault far down a long list of sentences is shown without the rest', asyn
   await app.type('Sentence 1', sentences.join('\n'));
   await app.tap('Generate');
   await expect(app.control('Sentence 70', 'textbox')).toHaveValue('Hi!');
+  await app.type('Sentence 70', 'Haste makes');
+  await app.page.keyboard.type(' waste.');
+  await expect(app.control('Sentence 70', 'textbox')).toHaveValue('Haste makes waste.');
   await expect(app.control('Sentence 60', 'textbox')).toHaveCount(0);
   await app.tap('Show more');
   await expect(app.control('Sentence 60', 'textbox')).toHaveCount(1);

@@ -181,6 +181,19 @@ test('a book is started, made and exported, and its cover waits to be shared', a
   await waitFor(() => expect(shareAsync.mock.lastCall[0]).toMatch(/-cover\.pdf$/));
 });
 
+test('a book’s failed save stays in view while its puzzles go on being made', async () => {
+  await render(<App />);
+  await tap(/^Make a book: /);
+  await tap(/^Mixed activity book: /);
+  await tap('Cancel');
+  disk.freeBytes = 0;
+  await tap('Save');
+  await screen.findByText(/^There is not enough free space/);
+  await tap(/^Continue: /);
+  await screen.findByRole('button', { name: 'Export' });
+  expect(screen.getByText(/^There is not enough free space/)).toBeOnTheScreen();
+});
+
 test('Android’s Back button asks before it leaves unsaved work', async () => {
   const listening = jest.spyOn(BackHandler, 'addEventListener');
   await makePuzzle();

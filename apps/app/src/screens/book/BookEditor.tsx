@@ -55,9 +55,9 @@ export function BookEditor({ session, navigation, route }: ScreenProps<'Editor'>
   }, [workshop, focused]);
   useEffect(() => () => workshop.setActive(false), [workshop]);
 
-  // Whatever was refused, the user is now acting on it.
+  // Whatever was refused, the user is now acting on it. Puzzles that join in the background add no step.
   const dismissFault = useEffectEvent(task.dismiss);
-  useEffect(() => dismissFault(), [book]);
+  useEffect(() => dismissFault(), [history.past]);
 
   async function save() {
     await saveSession(session, ask);

@@ -25,12 +25,15 @@ function replace(session: Session<CryptogramPayload>, at: number, lines: string[
 export function SentencesPanel({ session, payload, problems, blocking }: PanelProps<CryptogramPayload>) {
   const { sentences } = payload;
   const [refusal, setRefusal] = useState<string>();
+  // A row that shows for its fault stays while it is being mended.
+  const [typingAt, setTypingAt] = useState<number>();
   const last = sentences.length - 1;
   const [limit, showMore] = useShowMore(last, ROWS_AT_ONCE);
   // Several pasted lines become a row each, and the last row, emptied, is the new row again.
   const change = useCallback(
     (at: number, text: string | null) => {
       const isLast = at === session.project().payload.sentences.length - 1;
+      setTypingAt(text === null ? undefined : at);
       try {
         if (text === null) replace(session, at, []);
         else
@@ -55,7 +58,7 @@ export function SentencesPanel({ session, payload, problems, blocking }: PanelPr
   return (
     <Column>
       {[...sentences, undefined].map((sentence, at) =>
-        at < limit || at >= last || faultAt(at) ? (
+        at < limit || at >= last || at === typingAt || faultAt(at) ? (
           <Fragment key={at}>
             {at === last ? showMore : null}
             <SentenceRow at={at} sentence={sentence} fault={faultAt(at)} onChange={change} />
