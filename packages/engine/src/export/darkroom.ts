@@ -11,7 +11,7 @@ import { drawPlaced, framedImage, lend, openImage, pixelsIn, sizeOf, type Graphi
 interface Darkroom {
   pixelsOf: (photo: FramedPhoto, size: Size) => Uint8Array;
   /** At the canvas's origin. It is made with `size` pixels, and stretched if it is `shownAt` another size. */
-  draw: (canvas: SkCanvas, item: PictureItem, size: Size, shownAt?: Size) => void;
+  draw: (canvas: SkCanvas, item: PictureItem, size: Size, shownAt: Size) => void;
   forget: (uri: string) => void;
 }
 
@@ -66,7 +66,7 @@ export function createDarkroom(graphics: Graphics, fileOf: Negatives['fileOf']):
       if (decoded?.uri === uri) dropDecoded();
     },
     pixelsOf: (photo, size) => lend(framed(photo, size), pixelsIn),
-    draw(canvas, { photo, tone, sharpen }, size, shownAt = size) {
+    draw(canvas, { photo, tone, sharpen }, size, shownAt) {
       const made = printOf(photo, size);
       const placing = scaling(shownAt.width, shownAt.height);
       lend(skia.Paint(), (paint) => {

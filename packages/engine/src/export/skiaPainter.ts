@@ -30,6 +30,8 @@ const NO_HINTING = 0;
 const VERBS: Record<string, number> = { M: 0, L: 1, C: 4, Z: 5 };
 
 const PRINT_QUALITY = 92;
+/** Times the canvas's side. A picture that only bleeds off a cover stays under it. */
+const CLOSE_UP_FROM = 1.1;
 
 /** Skia reads numbers several times faster than it reads SVG's text. */
 function commandsOf({ verbs, points }: Path): number[][] {
@@ -91,8 +93,8 @@ export function createSkiaPainter(graphics: Graphics) {
     outline.dispose();
   }
 
-  function paintImageItem(canvas: SkCanvas, item: ImageItem, pixels: Size) {
-    if (item.kind === 'picture') darkroom.draw(canvas, item, pixels);
+  function paintImageItem(canvas: SkCanvas, item: ImageItem, pixels: Size, photoPixels = pixels) {
+    if (item.kind === 'picture') darkroom.draw(canvas, item, photoPixels, pixels);
     else stencil(canvas, item.bitmap, pixels);
   }
 
@@ -113,12 +115,15 @@ export function createSkiaPainter(graphics: Graphics) {
         canvas.translate(Math.round(x * across), Math.round(y * down));
         const span = (from: number, length: number, scale: number) =>
           Math.round((from + length) * scale) - Math.round(from * scale);
-        const pixels = { width: span(x, item.width, across), height: span(y, item.height, down) };
+        const pixels = inWholePixels({
+          width: span(x, item.width, across),
+          height: span(y, item.height, down),
+        });
         const overflow = Math.max(pixels.width / width, pixels.height / height);
         // Seen up close, most of a photo is out of view, and all of it at that size would not fit in memory.
-        if (item.kind === 'picture' && overflow > 1.1)
-          darkroom.draw(canvas, item, inWholePixels(fitted(item, { width, height })), pixels);
-        else paintImageItem(canvas, item, inWholePixels(pixels));
+        const photoPixels =
+          overflow > CLOSE_UP_FROM ? inWholePixels(fitted(item, { width, height })) : pixels;
+        paintImageItem(canvas, item, pixels, photoPixels);
       }
       canvas.restore();
     });

@@ -1,18 +1,14 @@
-import { mdiTrashCanOutline } from '@mdi/js';
 import { chunks } from '@puzzle-book/engine/core/chunks';
 import type { DraftKey } from '@puzzle-book/engine/library/drafts';
 import { library } from '../../library';
 import type { Routes } from '../../routes';
-import { Button, IconButton } from '../../ui/Button';
-import { Hint } from '../../ui/Card';
+import { Button } from '../../ui/Button';
 import { useQuestion } from '../../ui/Dialog';
-import { Column, EvenRow, Fault, Row } from '../../ui/layout';
+import { EvenRow, Fault } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
-import { Text } from '../../ui/Text';
-import { RADIUS, TOUCH, usePalette } from '../../ui/theme';
 import { useTask } from '../../ui/useTask';
-import { when } from '../../ui/when';
 import { backUp } from '../settings/backUp';
+import { DraftCard } from './DraftCard';
 import type { Shelves } from './useShelves';
 
 interface Props {
@@ -25,7 +21,6 @@ interface Props {
 /** Unsaved work to take up again, and projects that cannot be opened. */
 export function Attention({ shelves, columns, onOpen, onChange }: Props) {
   const [dialog, ask] = useQuestion();
-  const { warningWash } = usePalette();
   const task = useTask();
   const removing = (verb: string, what: string, remove: () => Promise<void>) => ({
     label: verb,
@@ -47,30 +42,12 @@ export function Attention({ shelves, columns, onOpen, onChange }: Props) {
       {chunks(shelves.unsaved.drafts, columns).map((drafts) => (
         <EvenRow key={drafts[0].key.id} columns={columns}>
           {drafts.map(({ key, project }) => (
-            <Row
+            <DraftCard
               key={key.id}
-              gap={4}
-              style={{
-                flexGrow: 1,
-                backgroundColor: warningWash,
-                borderRadius: RADIUS,
-                paddingLeft: 14,
-                paddingVertical: 8,
-              }}
-            >
-              <Column grow gap={0}>
-                <Text strong numberOfLines={1}>
-                  {project.name}
-                </Text>
-                <Hint>Unsaved · {when(project.updatedAt)}</Hint>
-              </Column>
-              <Button
-                label="Continue"
-                onPress={() => onOpen({ id: project.id, draft: key.id })}
-                style={{ minHeight: TOUCH, paddingHorizontal: 12 }}
-              />
-              <IconButton icon={mdiTrashCanOutline} {...discarding(key)} />
-            </Row>
+              project={project}
+              onOpen={() => onOpen({ id: project.id, draft: key.id })}
+              onDiscard={discarding(key).onPress}
+            />
           ))}
         </EvenRow>
       ))}

@@ -1,6 +1,7 @@
 import { mdiCursorMove, mdiMagnifyMinusOutline, mdiMagnifyPlusOutline } from '@mdi/js';
 import { clamp } from '@puzzle-book/engine/core/clamp';
 import { svgPath } from '@puzzle-book/engine/export/svgPath';
+import { mapPoints, scaling } from '@puzzle-book/engine/page/framing';
 import { group, type Size } from '@puzzle-book/engine/page/model';
 import { plateOf } from '@puzzle-book/engine/page/pictures';
 import { MOST_TOUCHES, type ColoringPayload } from '@puzzle-book/engine/tools/coloring/settings';
@@ -50,7 +51,7 @@ function Easel({ session, payload, page, room, focus, onFocus }: EaselProps) {
   const radius = rubber / 200 / focus.zoom;
 
   function keep(inView: number[]) {
-    const points = inView.map((place, at) => (at % 2 ? y + place * h : x + place * w));
+    const points = mapPoints([w, 0, 0, h, x, y], inView);
     if (pen === 'loop') {
       if (Math.min(spans(points, 0), spans(points, 1)) > SMALLEST_LOOP)
         session.set({ loop: inSource(payload, points) });
@@ -90,7 +91,7 @@ function Easel({ session, payload, page, room, focus, onFocus }: EaselProps) {
                 <Path
                   d={svgPath({
                     verbs: `M${'L'.repeat(gesture.length / 2 - 1)}`,
-                    points: gesture.map((place, at) => place * (at % 2 ? size.height : size.width)),
+                    points: mapPoints(scaling(size.width, size.height), gesture),
                   })}
                   fill="none"
                   stroke={accent}

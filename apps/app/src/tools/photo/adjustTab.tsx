@@ -8,7 +8,7 @@ import { useMemo, useState } from 'react';
 import { painter } from '../../platform/painter';
 import { previewOf } from '../../session/pages';
 import { useStartFrom } from '../../session/startFrom';
-import { Button, CENTERED_ROW, Touch } from '../../ui/Button';
+import { Button, CENTERED_ROW, Links, Touch } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
 import { Desk, Paper } from '../../ui/Desk';
 import { Icon } from '../../ui/Icon';
@@ -58,14 +58,15 @@ function AdjustPanel({ session, payload }: PanelProps<PhotoPayload>) {
         value={payload.filter}
         onChange={(filter) => session.set({ filter })}
       />
-      <Button
-        kind="link"
-        label="Make a coloring page from this"
-        onPress={() =>
-          task.start(() => startFrom(coloringTool, { ...coloringTool.defaults, ...photoOf(payload) }))
-        }
-        style={{ alignSelf: 'flex-start', marginLeft: -4 }}
-      />
+      <Links>
+        <Button
+          kind="link"
+          label="Make a coloring page from this"
+          onPress={() =>
+            task.start(() => startFrom(coloringTool, { ...coloringTool.defaults, ...photoOf(payload) }))
+          }
+        />
+      </Links>
       <Fault>{task.fault}</Fault>
     </>
   );
